@@ -8,19 +8,21 @@ const LOW_HZ = 300;
 const HIGH_HZ = 4_000;
 const MIN_LAG_SECONDS = 1;
 
-/** Returns the linear autocorrelation of the band by lag, unnormalized and summed over `channels`. */
-function measureAutocorrelation(channels: Channels): Float64Array {
-  const fftSize = getFftSize(2 * channels[0].length);
+/** Returns the linear autocorrelation of the band by lag, unnormalized and summed over the channels. */
+function measureAutocorrelation([left, right = left]: Channels): Float64Array {
+  const fftSize = getFftSize(2 * left.length);
+  const real = new Float64Array(fftSize);
+  const imaginary = new Float64Array(fftSize);
+  real.set(left);
+  imaginary.set(right);
+  applyFft(real, imaginary);
+
+  // In the transform of left + i * right, a bin and its mirror together hold the power of both channels.
   const binWidthHz = SAMPLE_RATE / fftSize;
   const binPowers = new Float64Array(fftSize);
-  for (const samples of channels) {
-    const real = new Float64Array(fftSize);
-    const imaginary = new Float64Array(fftSize);
-    real.set(samples);
-    applyFft(real, imaginary);
-    for (let bin = Math.ceil(LOW_HZ / binWidthHz); bin * binWidthHz <= HIGH_HZ; bin++) {
-      binPowers[bin] += real[bin] * real[bin] + imaginary[bin] * imaginary[bin];
-    }
+  for (let bin = Math.ceil(LOW_HZ / binWidthHz); bin * binWidthHz <= HIGH_HZ; bin++) {
+    const mirrorBin = fftSize - bin;
+    binPowers[bin] = real[bin] ** 2 + imaginary[bin] ** 2 + real[mirrorBin] ** 2 + imaginary[mirrorBin] ** 2;
   }
   // Wiener-Khinchin theorem: the transform of the power spectrum is the autocorrelation.
   applyFft(binPowers, new Float64Array(fftSize));
