@@ -1,0 +1,5 @@
+declare module '*.flac' {
+  /** The Metro module ID of the asset. */
+  const moduleId: number;
+  export default moduleId;
+}
