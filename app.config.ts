@@ -72,7 +72,7 @@ const config: ExpoConfig = {
     './plugins/withOfflineAndroidRelease',
     './plugins/withAndroidBackupExclusion',
     './plugins/withIosBackupExclusion',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'ko', 'es'] }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: ACCENT_COLOR }],
     [

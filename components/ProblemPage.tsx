@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { spacing } from '@/theme';
+
+import { ScenePanel } from './scene/ScenePanel';
+import { ActionButton } from './ui/ActionButton';
+import { AppText } from './ui/AppText';
+import { Backdrop } from './ui/Backdrop';
+import { ContentColumn } from './ui/ContentColumn';
+
+interface Props {
+  problem: 'notFound' | 'unexpectedError';
+  onAction: () => void;
+}
+
+export function ProblemPage({ problem, onAction }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Backdrop>
+      <SafeAreaView style={styles.safeArea}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <ContentColumn>
+            <ScenePanel soundIds={problem === 'unexpectedError' ? ['rain'] : []}>
+              <AppText variant="heading" role="heading" isCentered>
+                {t(`${problem}.title`)}
+              </AppText>
+              <AppText variant="body" isCentered style={styles.message}>
+                {t(`${problem}.message`)}
+              </AppText>
+              <ActionButton label={t(`${problem}.action`)} onPress={onAction} />
+            </ScenePanel>
+          </ContentColumn>
+        </ScrollView>
+      </SafeAreaView>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  safeArea: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg },
+  message: { marginTop: -spacing.sm, marginBottom: spacing.xs },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Panel } from '@/components/ui/Panel';
+import { useResponsiveLayout } from '@/hooks/useResponsiveLayout';
+import { colors, spacing } from '@/theme';
+
+import { PlayStopButton } from './PlayStopButton';
+
+interface Props {
+  title: string;
+  caption: string;
+  /** A control shown before Play or Stop. */
+  accessory?: ReactNode;
+}
+
+export function PlayerPill({ title, caption, accessory }: Props): ReactNode {
+  const { isLargeText, isSingleColumn } = useResponsiveLayout();
+  const isStacked = isLargeText && isSingleColumn;
+  return (
+    <Panel style={[styles.pill, !isStacked && styles.row]}>
+      <View style={isStacked ? styles.stackedText : styles.inlineText}>
+        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          {title}
+        </AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={1.5} style={styles.caption}>
+          {caption}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        {accessory}
+        <PlayStopButton hasIcon={isStacked || !isSingleColumn} style={isStacked && styles.stackedButton} />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { padding: 7, borderRadius: 34, backgroundColor: colors.player },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  inlineText: { flex: 1, paddingLeft: 13 },
+  stackedText: { paddingHorizontal: 13, paddingVertical: spacing.sm },
+  caption: { fontVariant: ['tabular-nums'] },
+  stackedButton: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { colors, radii, shadows, spacing } from '@/theme';
+
+import { AppIcon, type IconName } from './AppIcon';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  variant?: 'primary' | 'secondary' | 'destructive';
+  icon?: IconName;
+  isDisabled?: boolean;
+  hasHaptic?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton({ variant = 'primary', icon, isDisabled, style, ...props }: Props): ReactNode {
+  const color = isDisabled ? colors.textDisabled : colors.text;
+  return (
+    <AppPressable
+      role="button"
+      disabled={isDisabled}
+      style={[styles.button, styles[isDisabled ? 'secondary' : variant], icon && styles.withIcon, style]}
+      {...props}
+    >
+      {icon && <AppIcon name={icon} size={24} color={color} />}
+      <AppText variant="button" color={color} isCentered style={styles.label}>
+        {props.label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 52,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: 22,
+    borderRadius: radii.xl,
+  },
+  withIcon: { paddingLeft: spacing.lg },
+  primary: { backgroundColor: colors.accent, boxShadow: shadows.accentGlow },
+  secondary: { backgroundColor: colors.secondaryFill },
+  destructive: { backgroundColor: colors.destructive },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, radii } from '@/theme';
+
+import { AppIcon, type IconName } from './AppIcon';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+
+/** Fits "90 min" at font scale 1. */
+const MIN_CHIP_WIDTH = 52;
+
+export interface ChipOption<Value> {
+  value: Value;
+  /** The accessible name, and the visible text unless `shortLabel` or `icon` is set. */
+  label: string;
+  shortLabel?: string;
+  icon?: IconName;
+}
+
+interface Props<Value> {
+  label: string;
+  options: ChipOption<Value>[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function ChipGroup<Value>({ label, options, selectedValue, onSelect }: Props<Value>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <AppPressable
+          key={option.label}
+          role="radio"
+          label={option.label}
+          aria-checked={option.value === selectedValue}
+          hasHaptic
+          onPress={() => onSelect(option.value)}
+          style={[styles.target, { flexBasis: MIN_CHIP_WIDTH * fontScale }]}
+        >
+          <View style={[styles.chip, option.value === selectedValue && styles.selectedChip]}>
+            {option.icon ? (
+              <AppIcon name={option.icon} color={colors.text} />
+            ) : (
+              <AppText variant="chip">{option.shortLabel ?? option.label}</AppText>
+            )}
+          </View>
+        </AppPressable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 2 },
+  target: { flexGrow: 1, paddingVertical: 2 },
+  chip: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.panelBorder,
+    backgroundColor: colors.panel,
+  },
+  selectedChip: { borderColor: colors.accent, backgroundColor: colors.accent },
+});

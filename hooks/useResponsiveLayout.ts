@@ -1,0 +1,29 @@
+import { useWindowDimensions } from 'react-native';
+
+/** Two tiles with their longest label need this width at font scale 1. */
+const MIN_TWO_COLUMN_WIDTH = 350;
+/** Below this height at font scale 1, pinned timer chips would leave too little room for the tiles. */
+const MIN_PINNED_CHIPS_HEIGHT = 400;
+const MIN_TABLET_SIDE = 600;
+const TABLET_SCENE_SCALE = 1.8;
+const MIN_LARGE_FONT_SCALE = 1.3;
+
+interface ResponsiveLayout {
+  width: number;
+  isSingleColumn: boolean;
+  isLargeText: boolean;
+  /** The night scene is enlarged on a tablet. */
+  sceneScale: number;
+  canPinChips: boolean;
+}
+
+export function useResponsiveLayout(): ResponsiveLayout {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    isSingleColumn: width / Math.max(fontScale, 1) < MIN_TWO_COLUMN_WIDTH,
+    isLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
+    sceneScale: Math.min(width, height) >= MIN_TABLET_SIDE ? TABLET_SCENE_SCALE : 1,
+    canPinChips: height / fontScale >= MIN_PINNED_CHIPS_HEIGHT,
+  };
+}
