@@ -1,0 +1,22 @@
+import Constants from 'expo-constants';
+import * as Haptics from 'expo-haptics';
+import { getCalendars, getLocales } from 'expo-localization';
+import { AppState, Linking } from 'react-native';
+
+import type { Device } from '@/services/ports';
+
+export const nativeDevice: Device = {
+  appVersion: Constants.expoConfig?.version,
+  getLocale: () => ({
+    languageCodes: getLocales().map(({ languageCode }) => languageCode),
+    uses24HourClock: getCalendars()[0].uses24hourClock === true,
+  }),
+  observeForeground(listener) {
+    // iOS reports "inactive" under the control center and the app switcher, where the screen is still visible.
+    listener(AppState.currentState !== 'background');
+    AppState.addEventListener('change', (state) => listener(state !== 'background'));
+  },
+  playHaptic: () => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  openSystemSettings: () => void Linking.openSettings(),
+  openUrl: (url) => void Linking.openURL(url),
+};
