@@ -1,0 +1,47 @@
+import dayjs from 'dayjs';
+
+import { createSession, type EndReason, endSession, type Session, updateSegments } from '@/domain/session';
+import type { SoundId } from '@/domain/sound';
+import { createRandom } from '@/utils/random';
+
+const START_HOURS = [1, 14, 22];
+const SESSION_PROBABILITY = 0.8;
+const TIMER_MINUTES = [15, 30, 60, 90];
+const END_REASONS: EndReason[] = ['timer', 'timer', 'timer', 'user', 'user', 'notification', 'interrupted'];
+const SOUND_SETS: SoundId[][] = [
+  ['rain', 'brown'],
+  ['rain', 'brown'],
+  ['rain'],
+  ['rain', 'campfire'],
+  ['waves', 'wind'],
+  ['campfire', 'waves'],
+  ['waves', 'white'],
+  ['pink'],
+];
+
+/** Returns up to three ended sessions for each of the `dayCount` days up to `now`, oldest first. */
+export function createSampleSessions(dayCount: number, now: number, createId: () => string): Session[] {
+  const getRandom = createRandom(dayCount);
+  const pickItem = <Item>(items: Item[]): Item => items[Math.floor(getRandom() * items.length)];
+
+  function createSampleSession(startedAt: number): Session {
+    const timerMinutes = pickItem(TIMER_MINUTES);
+    const endReason = pickItem(END_REASONS);
+    const seconds =
+      endReason === 'timer' ? timerMinutes * 60 + 4 : Math.round(timerMinutes * (20 + getRandom() * 40));
+    const segments = pickItem(SOUND_SETS).map((soundId) => ({ id: createId(), soundId }));
+    const session = updateSegments(
+      createSession(createId(), timerMinutes, startedAt),
+      segments,
+      [],
+      startedAt,
+    );
+    return endSession(session, endReason, startedAt + seconds * 1000);
+  }
+
+  return Array.from({ length: dayCount }, (_, index) => dayjs(now).add(index + 1 - dayCount, 'day'))
+    .flatMap((day) => START_HOURS.map((hour) => day.hour(hour).minute(Math.floor(getRandom() * 60))))
+    .filter(() => getRandom() < SESSION_PROBABILITY)
+    .map((start) => createSampleSession(start.valueOf()))
+    .filter((session) => session.lastHeartbeatAt <= now);
+}
