@@ -12,6 +12,7 @@ interface ResponsiveLayout {
   width: number;
   isSingleColumn: boolean;
   isLargeText: boolean;
+  isTablet: boolean;
   /** The night scene is enlarged on a tablet. */
   sceneScale: number;
   canPinChips: boolean;
@@ -19,11 +20,13 @@ interface ResponsiveLayout {
 
 export function useResponsiveLayout(): ResponsiveLayout {
   const { width, height, fontScale } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   return {
     width,
     isSingleColumn: width / Math.max(fontScale, 1) < MIN_TWO_COLUMN_WIDTH,
     isLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
-    sceneScale: Math.min(width, height) >= MIN_TABLET_SIDE ? TABLET_SCENE_SCALE : 1,
+    isTablet,
+    sceneScale: isTablet ? TABLET_SCENE_SCALE : 1,
     canPinChips: height / fontScale >= MIN_PINNED_CHIPS_HEIGHT,
   };
 }

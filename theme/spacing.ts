@@ -5,7 +5,6 @@ export const radii = { sm: 20, md: 24, lg: 28, xl: 32 } as const;
 export const sizes = {
   touchTarget: 48,
   maxContentWidth: 680,
-  maxSheetWidth: 560,
   maxDialogWidth: 400,
 } as const;
 

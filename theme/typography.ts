@@ -23,11 +23,11 @@ export const textVariants = {
   button: { fontFamily: extraBold, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: bold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: medium, fontSize: 15, lineHeight: 21 },
-  chip: { fontFamily: bold, fontSize: 14, lineHeight: 19 },
+  chip: { fontFamily: bold, fontSize: 13.5, lineHeight: 19 },
   caption: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   figure: { fontFamily: bold, fontSize: 12, lineHeight: 17, fontVariant: ['tabular-nums'] },
   /** Has no size: each use sets one that fits its container. */
-  numeral: { fontFamily: extraBold, fontVariant: ['tabular-nums'] },
+  numeral: { fontFamily: extraBold },
   overline: {
     fontFamily: bold,
     fontSize: 11,

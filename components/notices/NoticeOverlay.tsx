@@ -15,7 +15,7 @@ export function NoticeOverlay(): ReactNode {
   const insets = useSafeAreaInsets();
   const { toast, isPermissionHintVisible } = useAppStore('notices', (state) => state);
   return (
-    <ContentColumn style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+    <ContentColumn style={[styles.overlay, { top: Math.max(insets.top, spacing.lg) }]}>
       {toast && (
         <FadeTransition style={styles.notice}>
           <ToastMessage toast={toast} />
@@ -33,7 +33,7 @@ export function NoticeOverlay(): ReactNode {
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', maxHeight: '70%', gap: spacing.sm, pointerEvents: 'box-none' },
   notice: {
-    borderRadius: radii.lg,
+    borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.panelBorder,
     backgroundColor: colors.notice,

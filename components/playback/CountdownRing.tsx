@@ -31,7 +31,7 @@ function getRingContent(t: TFunction, { status, session, timer, lastTickAt }: Ac
   }
   if (status === 'fading') {
     const seconds = Math.round((getFadeEnd(timer) - lastTickAt) / 1000);
-    return { seconds, fraction: 0, caption: t('timer.ringFading') };
+    return { seconds, fraction: seconds / timer.fadeSeconds, caption: t('timer.ringFading') };
   }
   const seconds = getRemainingSeconds(timer, lastTickAt);
   return { seconds, fraction: seconds / (timer.minutes * 60), caption: t('timer.ringRemaining') };
@@ -57,7 +57,7 @@ export function CountdownRing({ scale }: { scale: number }): ReactNode {
           <Circle
             {...CIRCLE}
             fill="none"
-            stroke={colors.accentText}
+            stroke={playback.status === 'fading' ? colors.control : colors.accentText}
             strokeLinecap="round"
             strokeDasharray={[CIRCUMFERENCE * fraction, CIRCUMFERENCE]}
             transform={`rotate(-90 ${CIRCLE.cx} ${CIRCLE.cy})`}
@@ -65,13 +65,13 @@ export function CountdownRing({ scale }: { scale: number }): ReactNode {
         )}
       </Svg>
       <View accessible role="timer" aria-label={label} style={[StyleSheet.absoluteFill, styles.text]}>
-        <AppText variant="numeral" allowFontScaling={false} style={timeStyle}>
+        <AppText variant="numeral" allowFontScaling={false} style={[styles.time, timeStyle]}>
           {time}
         </AppText>
         <AppText
           variant="overline"
           allowFontScaling={false}
-          style={{ fontSize: 11 * scale, lineHeight: 14 * scale }}
+          style={{ fontSize: Math.max(11, 9 * scale), lineHeight: 15 * scale }}
         >
           {caption}
         </AppText>
@@ -81,5 +81,6 @@ export function CountdownRing({ scale }: { scale: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  time: { fontVariant: ['tabular-nums'] },
   text: { alignItems: 'center', justifyContent: 'center' },
 });

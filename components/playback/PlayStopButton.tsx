@@ -9,24 +9,23 @@ import { useEnabledSoundIds } from '@/hooks/useEnabledSoundIds';
 import { useServices } from '@/hooks/useServices';
 
 interface Props {
-  hasIcon: boolean;
+  isIconOnly: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function PlayStopButton({ hasIcon, style }: Props): ReactNode {
+export function PlayStopButton(props: Props): ReactNode {
   const { t } = useTranslation();
   const { playbackController } = useServices();
   const canStop = useAppStore('playback', isStartingOrActive);
   const hasSound = useEnabledSoundIds().length > 0;
-  const icon = canStop ? 'stop' : 'play-arrow';
   return (
     <ActionButton
       label={canStop ? t('player.stop') : t('player.play')}
-      icon={hasIcon ? icon : undefined}
+      icon={canStop ? 'stop' : 'play-arrow'}
       isDisabled={!hasSound}
       hasHaptic
       onPress={() => (canStop ? playbackController.stopPlayback('user') : playbackController.startPlayback())}
-      style={style}
+      {...props}
     />
   );
 }

@@ -8,6 +8,8 @@ import { colors, spacing } from '@/theme';
 
 import { PlayStopButton } from './PlayStopButton';
 
+const MIN_WIDTH_FOR_BUTTON_LABEL = 375;
+
 interface Props {
   title: string;
   caption: string;
@@ -16,7 +18,7 @@ interface Props {
 }
 
 export function PlayerPill({ title, caption, accessory }: Props): ReactNode {
-  const { isLargeText, isSingleColumn } = useResponsiveLayout();
+  const { width, isLargeText, isSingleColumn } = useResponsiveLayout();
   const isStacked = isLargeText && isSingleColumn;
   return (
     <Panel style={[styles.pill, !isStacked && styles.row]}>
@@ -30,7 +32,10 @@ export function PlayerPill({ title, caption, accessory }: Props): ReactNode {
       </View>
       <View style={styles.row}>
         {accessory}
-        <PlayStopButton hasIcon={isStacked || !isSingleColumn} style={isStacked && styles.stackedButton} />
+        <PlayStopButton
+          isIconOnly={!isStacked && (width < MIN_WIDTH_FOR_BUTTON_LABEL || isSingleColumn)}
+          style={isStacked && styles.stackedButton}
+        />
       </View>
     </Panel>
   );

@@ -16,7 +16,7 @@ interface Props {
 export function ExternalLinkRow({ leading, title, description, url }: Props): ReactNode {
   const { device } = useServices();
   const { hostname } = new URL(url);
-  const caption = description ? `${description}\n${hostname}` : hostname;
+  const caption = description ? `${description} · ${hostname}` : hostname;
   return (
     <AppPressable role="link" label={`${title}, ${caption}`} onPress={() => device.openUrl(url)}>
       <ListRow

@@ -8,6 +8,7 @@ import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/theme';
 
+import { TileLabel } from './TileLabel';
 import { tileStyles } from './tileStyles';
 
 export function MixesTile(): ReactNode {
@@ -21,10 +22,7 @@ export function MixesTile(): ReactNode {
       style={[tileStyles.tile, styles.outline]}
     >
       <View style={tileStyles.row}>
-        <AppIcon name="bookmarks" size={20} />
-        <AppText variant="label" style={tileStyles.text}>
-          {t('mixes.title')}
-        </AppText>
+        <TileLabel icon="bookmarks" tint={colors.accentText} text={t('mixes.title')} />
         <AppIcon name="chevron-right" color={colors.text} />
       </View>
       <View style={tileStyles.row}>

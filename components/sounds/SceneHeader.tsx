@@ -22,7 +22,12 @@ import { sizes, spacing } from '@/theme';
 const MIN_HEIGHT = 153;
 const MOON_ELEVATION = SCENE_BOTTOM - SCENE_OVERHANG - MOON_Y;
 const HILL_ELEVATION = 64;
+
 const TEXT_MARGIN = 22;
+const TITLE_SIZE = 26;
+/** On a narrower screen the title and the ring shrink in proportion. */
+const FULL_SIZE_WIDTH = 390;
+const LARGE_TEXT_RING_SCALE = 1.4;
 
 export function SceneHeader(): ReactNode {
   const { t } = useTranslation();
@@ -34,17 +39,18 @@ export function SceneHeader(): ReactNode {
   const isVisible = useIsScreenVisible();
   const isMotionReduced = useReducedMotion();
 
+  const widthRatio = Math.min(1, width / FULL_SIZE_WIDTH);
   const isTitleAboveRing = isLargeText && isSingleColumn;
-  const ringScale = isTitleAboveRing ? Math.max(sceneScale, 1.4) : sceneScale;
+  const ringScale = isTitleAboveRing ? Math.max(sceneScale, LARGE_TEXT_RING_SCALE) : sceneScale * widthRatio;
   const ringRadius = (RING_SIZE * ringScale) / 2;
   const moonX = (width + Math.min(width, sizes.maxContentWidth)) / 2 - TEXT_MARGIN - ringRadius;
   const moonElevation = MOON_ELEVATION * sceneScale;
-  const titleSize = (isSingleColumn ? 22 : 26) * Math.sqrt(sceneScale);
+  const titleSize = TITLE_SIZE * widthRatio * Math.sqrt(sceneScale);
   const textClearance = isTitleAboveRing
     ? { marginBottom: moonElevation + ringRadius }
     : {
         marginBottom: HILL_ELEVATION * sceneScale,
-        marginRight: (isPlaying ? 2 : 1.5) * ringRadius + spacing.sm,
+        marginRight: 2 * ringRadius + spacing.xs,
       };
 
   return (

@@ -3,7 +3,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppIcon } from '@/components/ui/AppIcon';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { FadeTransition } from '@/components/ui/FadeTransition';
@@ -14,6 +13,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { applyOpacity, colors, soundStyles, tintOpacities } from '@/theme';
 
+import { TileLabel } from './TileLabel';
 import { TilePattern } from './TilePattern';
 import { tileStyles } from './tileStyles';
 
@@ -52,10 +52,7 @@ export const SoundTile = memo(function SoundTile({ soundId }: { soundId: SoundId
         onPress={() => mixController.setSoundEnabled(soundId, !enabled)}
         style={tileStyles.row}
       >
-        <AppIcon name={icon} size={20} color={tint} />
-        <AppText variant="label" style={tileStyles.text}>
-          {soundName}
-        </AppText>
+        <TileLabel icon={icon} tint={tint} text={soundName} />
         <SwitchIndicator isOn={enabled} tint={tint} />
       </AppPressable>
       <View style={tileStyles.row}>

@@ -13,9 +13,10 @@ const PATTERNS: Record<SoundId, { path: string; isStroked?: boolean }> = {
   white: { path: createDotsPath(createRandomPoints(280, BOUNDS, 1), 0.7) },
   pink: { path: createDotsPath(createRandomPoints(80, BOUNDS, 2), 1.6) },
   brown: {
-    path:
-      createDotsPath(createRandomPoints(14, BOUNDS, 3), 6) +
-      createDotsPath(createRandomPoints(16, BOUNDS, 4), 3),
+    path: createRandomPoints(21, { ...BOUNDS, y: 42, height: 44 }, 3)
+      .map(({ y }, index) => `M${6 + index * 8} 98V${y}`)
+      .join(''),
+    isStroked: true,
   },
   rain: { path: createRainPath(createRandomPoints(44, BOUNDS, 5)), isStroked: true },
   campfire: { path: createDotsPath(createRandomPoints(24, { ...BOUNDS, height: 60 }, 6), 1.2) + FLAME_PATH },

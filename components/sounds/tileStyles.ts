@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, sizes, spacing } from '@/theme';
+import { radii, sizes } from '@/theme';
 
 export const tileStyles = StyleSheet.create({
   tile: { flex: 1, borderRadius: radii.md, borderWidth: 1, overflow: 'hidden' },
@@ -10,7 +10,8 @@ export const tileStyles = StyleSheet.create({
     alignItems: 'center',
     gap: 5,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    // 12 dp on a phone, and more on a wider tile.
+    paddingHorizontal: '7%',
   },
   text: { flex: 1 },
 });

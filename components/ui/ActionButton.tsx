@@ -12,24 +12,40 @@ interface Props {
   onPress: () => void;
   variant?: 'primary' | 'secondary' | 'destructive';
   icon?: IconName;
+  /** Hides the label's text. It remains the accessible name. */
+  isIconOnly?: boolean;
   isDisabled?: boolean;
   hasHaptic?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ActionButton({ variant = 'primary', icon, isDisabled, style, ...props }: Props): ReactNode {
+export function ActionButton({
+  variant = 'primary',
+  icon,
+  isIconOnly,
+  isDisabled,
+  style,
+  ...props
+}: Props): ReactNode {
   const color = isDisabled ? colors.textDisabled : colors.text;
   return (
     <AppPressable
       role="button"
       disabled={isDisabled}
-      style={[styles.button, styles[isDisabled ? 'secondary' : variant], icon && styles.withIcon, style]}
+      style={[
+        styles.button,
+        styles[isDisabled ? 'secondary' : variant],
+        icon && !isIconOnly && styles.withIconAndLabel,
+        style,
+      ]}
       {...props}
     >
       {icon && <AppIcon name={icon} size={24} color={color} />}
-      <AppText variant="button" color={color} isCentered style={styles.label}>
-        {props.label}
-      </AppText>
+      {!isIconOnly && (
+        <AppText variant="button" color={color} isCentered style={styles.label}>
+          {props.label}
+        </AppText>
+      )}
     </AppPressable>
   );
 }
@@ -42,10 +58,10 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 52,
     paddingVertical: spacing.sm,
-    paddingHorizontal: 22,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.xl,
   },
-  withIcon: { paddingLeft: spacing.lg },
+  withIconAndLabel: { paddingRight: 22 },
   primary: { backgroundColor: colors.accent, boxShadow: shadows.accentGlow },
   secondary: { backgroundColor: colors.secondaryFill },
   destructive: { backgroundColor: colors.destructive },

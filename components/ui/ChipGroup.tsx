@@ -1,14 +1,17 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radii } from '@/theme';
+import { colors, MAX_FONT_SCALE, radii } from '@/theme';
 
 import { AppIcon, type IconName } from './AppIcon';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
 /** Fits "90 min" at font scale 1. */
-const MIN_CHIP_WIDTH = 52;
+const MIN_CHIP_WIDTH = 50;
+const GAP = 6;
+/** Three chips to a row, when all do not fit on one. */
+const WRAPPED_CHIP_WIDTH = '30%';
 
 export interface ChipOption<Value> {
   value: Value;
@@ -26,9 +29,17 @@ interface Props<Value> {
 }
 
 export function ChipGroup<Value>({ label, options, selectedValue, onSelect }: Props<Value>): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const minChipWidth = MIN_CHIP_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [groupWidth, setGroupWidth] = useState(Infinity);
+  const fitsOneRow = options.length * (minChipWidth + GAP) - GAP <= groupWidth;
+  const sizeStyle = fitsOneRow ? styles.inlineTarget : [styles.wrappedTarget, { minWidth: minChipWidth }];
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={(event) => setGroupWidth(event.nativeEvent.layout.width)}
+      style={styles.group}
+    >
       {options.map((option) => (
         <AppPressable
           key={option.label}
@@ -37,7 +48,7 @@ export function ChipGroup<Value>({ label, options, selectedValue, onSelect }: Pr
           aria-checked={option.value === selectedValue}
           hasHaptic
           onPress={() => onSelect(option.value)}
-          style={[styles.target, { flexBasis: MIN_CHIP_WIDTH * fontScale }]}
+          style={[styles.target, sizeStyle]}
         >
           <View style={[styles.chip, option.value === selectedValue && styles.selectedChip]}>
             {option.icon ? (
@@ -53,8 +64,10 @@ export function ChipGroup<Value>({ label, options, selectedValue, onSelect }: Pr
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 2 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, rowGap: 2 },
   target: { flexGrow: 1, paddingVertical: 2 },
+  inlineTarget: { flexBasis: 0 },
+  wrappedTarget: { flexBasis: WRAPPED_CHIP_WIDTH },
   chip: {
     flexGrow: 1,
     alignItems: 'center',

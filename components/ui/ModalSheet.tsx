@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.lg,
     width: '100%',
-    maxWidth: sizes.maxSheetWidth,
+    maxWidth: sizes.maxContentWidth,
     marginTop: spacing.lg,
     paddingTop: spacing.md,
     borderTopLeftRadius: radii.xl,

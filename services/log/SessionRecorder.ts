@@ -72,7 +72,7 @@ export class SessionRecorder {
   }
 
   private async runWrite(sessionId: string, write: Write): Promise<void> {
-    const { stores, errorReporter } = this.context;
+    const { stores, errorReporter, logError } = this.context;
     const isPending = (): boolean => this.pendingWrites.get(sessionId) === write;
     try {
       await this.logDatabase.runOperation(async (database) => {
@@ -85,7 +85,9 @@ export class SessionRecorder {
       const { unsavedSessionIds } = stores.log.getState();
       if (unsavedSessionIds.includes(sessionId)) return;
       stores.log.setState({ unsavedSessionIds: [...unsavedSessionIds, sessionId] });
-      errorReporter.reportError('recordSaveFailed', error);
+      // The summary has its own message for an unsaved session.
+      if (stores.playback.getState().status === 'stopped') logError(error);
+      else errorReporter.reportError('recordSaveFailed', error);
     }
   }
 
