@@ -12,6 +12,8 @@ interface ResponsiveLayout {
   width: number;
   isSingleColumn: boolean;
   isLargeText: boolean;
+  /** Large text on a phone: text takes the full width, with its neighbors above or below it. */
+  isStacked: boolean;
   isTablet: boolean;
   /** The night scene is enlarged on a tablet. */
   sceneScale: number;
@@ -20,11 +22,14 @@ interface ResponsiveLayout {
 
 export function useResponsiveLayout(): ResponsiveLayout {
   const { width, height, fontScale } = useWindowDimensions();
+  const isSingleColumn = width / Math.max(fontScale, 1) < MIN_TWO_COLUMN_WIDTH;
+  const isLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   return {
     width,
-    isSingleColumn: width / Math.max(fontScale, 1) < MIN_TWO_COLUMN_WIDTH,
-    isLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
+    isSingleColumn,
+    isLargeText,
+    isStacked: isSingleColumn && isLargeText,
     isTablet,
     sceneScale: isTablet ? TABLET_SCENE_SCALE : 1,
     canPinChips: height / fontScale >= MIN_PINNED_CHIPS_HEIGHT,

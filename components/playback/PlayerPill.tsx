@@ -18,8 +18,7 @@ interface Props {
 }
 
 export function PlayerPill({ title, caption, accessory }: Props): ReactNode {
-  const { width, isLargeText, isSingleColumn } = useResponsiveLayout();
-  const isStacked = isLargeText && isSingleColumn;
+  const { width, isStacked, isSingleColumn } = useResponsiveLayout();
   return (
     <Panel style={[styles.pill, !isStacked && styles.row]}>
       <View style={isStacked ? styles.stackedText : styles.inlineText}>

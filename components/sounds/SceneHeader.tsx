@@ -31,7 +31,7 @@ const LARGE_TEXT_RING_SCALE = 1.4;
 
 export function SceneHeader(): ReactNode {
   const { t } = useTranslation();
-  const { width, sceneScale, isLargeText, isSingleColumn } = useResponsiveLayout();
+  const { width, sceneScale, isStacked } = useResponsiveLayout();
   const insets = useSafeAreaInsets();
   const soundIds = useEnabledSoundIds();
   const mixTitle = useMixTitle();
@@ -40,13 +40,12 @@ export function SceneHeader(): ReactNode {
   const isMotionReduced = useReducedMotion();
 
   const widthRatio = Math.min(1, width / FULL_SIZE_WIDTH);
-  const isTitleAboveRing = isLargeText && isSingleColumn;
-  const ringScale = isTitleAboveRing ? Math.max(sceneScale, LARGE_TEXT_RING_SCALE) : sceneScale * widthRatio;
+  const ringScale = isStacked ? Math.max(sceneScale, LARGE_TEXT_RING_SCALE) : sceneScale * widthRatio;
   const ringRadius = (RING_SIZE * ringScale) / 2;
   const moonX = (width + Math.min(width, sizes.maxContentWidth)) / 2 - TEXT_MARGIN - ringRadius;
   const moonElevation = MOON_ELEVATION * sceneScale;
   const titleSize = TITLE_SIZE * widthRatio * Math.sqrt(sceneScale);
-  const textClearance = isTitleAboveRing
+  const textClearance = isStacked
     ? { marginBottom: moonElevation + ringRadius }
     : {
         marginBottom: HILL_ELEVATION * sceneScale,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useResponsiveLayout } from '@/hooks/useResponsiveLayout';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -16,9 +17,10 @@ interface Props {
 }
 
 export function ListRow({ leading, title, titleColor, value, caption, trailing }: Props): ReactNode {
+  const { isStacked } = useResponsiveLayout();
   return (
     <View style={styles.row}>
-      {leading}
+      {!isStacked && leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText variant="label" color={titleColor} style={styles.title}>

@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
 
+import { SAMPLE_RATE_HZ } from '@/domain/sound';
+
 import { getRecordingPath } from './paths';
-import { type Channels, SAMPLE_RATE } from './signal';
+import { type Channels } from './signal';
 
 const INT16_FULL_SCALE = 2 ** 15;
 
@@ -23,7 +25,7 @@ export function decodeRecording({ fileName, channelCount, filters }: Recording):
   const pcm = runFfmpeg([
     ['-i', getRecordingPath(fileName)],
     ['-af', filters.join(',')],
-    ['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-ac', `${channelCount}`, 'pipe:1'],
+    ['-f', 'f32le', '-ar', `${SAMPLE_RATE_HZ}`, '-ac', `${channelCount}`, 'pipe:1'],
   ]);
   const bytesPerSample = Float32Array.BYTES_PER_ELEMENT;
   const frameCount = pcm.length / bytesPerSample / channelCount;
@@ -46,7 +48,7 @@ export function encodeFlac(channels: Channels, outputPath: string): void {
   });
   runFfmpeg(
     [
-      ['-f', 's16le', '-ar', `${SAMPLE_RATE}`, '-ac', `${channels.length}`, '-i', 'pipe:0'],
+      ['-f', 's16le', '-ar', `${SAMPLE_RATE_HZ}`, '-ac', `${channels.length}`, '-i', 'pipe:0'],
       // -bitexact keeps the ffmpeg version string out of the file.
       ['-compression_level', '8', '-bitexact', '-y', outputPath],
     ],

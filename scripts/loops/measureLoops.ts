@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 
-import { SOUND_IDS, type SoundId } from '@/domain/sound';
+import { SAMPLE_RATE_HZ, SOUND_IDS, type SoundId } from '@/domain/sound';
 import { decodeLoop } from '@/tests/support/decodeLoop';
 
 import { measureLoudness } from './measurement/loudness';
@@ -14,7 +14,7 @@ import {
 } from './measurement/seam';
 import { getSpectralSlope, measureSpectrum } from './measurement/spectrum';
 import { getLoopPath } from './paths';
-import { type Channels, copyChannels, SAMPLE_RATE } from './signal';
+import { type Channels, copyChannels } from './signal';
 
 function formatComparison({ atSeam, elsewhere }: SeamComparison, fractionDigits: number): string {
   return `${atSeam.toFixed(fractionDigits)} (${elsewhere.toFixed(fractionDigits)})`;
@@ -25,7 +25,7 @@ function createReportRow(soundId: SoundId, loop: Channels): Record<string, strin
     soundId,
     megabytes: (statSync(getLoopPath(soundId)).size / 1e6).toFixed(2),
     lufs: measureLoudness(loop).toFixed(2),
-    peak: measureMixPeak([loop], loop[0].length / SAMPLE_RATE).toFixed(2),
+    peak: measureMixPeak([loop], loop[0].length / SAMPLE_RATE_HZ).toFixed(2),
     dbPerOctave: getSpectralSlope(measureSpectrum(loop[0]), 100, 10_000).toFixed(3),
     repetition: measureRepetition(loop).toFixed(2),
     sampleStep: formatComparison(measureSampleStep(loop[0]), 3),

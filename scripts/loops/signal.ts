@@ -1,10 +1,10 @@
-export const SAMPLE_RATE = 48_000;
+import { SAMPLE_RATE_HZ } from '@/domain/sound';
 
-/** One array of samples per channel, all of the same length, at `SAMPLE_RATE`. */
+/** One array of samples per channel, all of the same length, at `SAMPLE_RATE_HZ`. */
 export type Channels = Float32Array[];
 
 export function toFrameCount(seconds: number): number {
-  return Math.round(seconds * SAMPLE_RATE);
+  return Math.round(seconds * SAMPLE_RATE_HZ);
 }
 
 export function toDecibels(power: number): number {

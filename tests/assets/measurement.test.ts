@@ -1,3 +1,4 @@
+import { SAMPLE_RATE_HZ } from '@/domain/sound';
 import { measureLoudness } from '@/scripts/loops/measurement/loudness';
 import { measureMixPeak } from '@/scripts/loops/measurement/peak';
 import { measureRepetition } from '@/scripts/loops/measurement/repetition';
@@ -8,12 +9,12 @@ import {
   measureSampleStep,
 } from '@/scripts/loops/measurement/seam';
 import { getSpectralSlope, measureSpectrum } from '@/scripts/loops/measurement/spectrum';
-import { SAMPLE_RATE, toFrameCount } from '@/scripts/loops/signal';
+import { toFrameCount } from '@/scripts/loops/signal';
 import { measureBandPower } from '@/tests/support/measureBandPower';
 import { createRandom } from '@/utils/random';
 
 function createSine(frequencyHz: number, amplitude: number, durationSeconds: number): Float32Array {
-  const radiansPerFrame = (2 * Math.PI * frequencyHz) / SAMPLE_RATE;
+  const radiansPerFrame = (2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ;
   return new Float32Array(toFrameCount(durationSeconds)).map(
     (_, frame) => amplitude * Math.sin(radiansPerFrame * frame),
   );
@@ -46,7 +47,7 @@ describe('measureBandPower', () => {
   });
 
   test('includes DC when lowHz is 0', () => {
-    expect(measureBandPower(new Float32Array(SAMPLE_RATE).fill(0.5), 0, 15)).toBeCloseTo(0.25, 4);
+    expect(measureBandPower(new Float32Array(SAMPLE_RATE_HZ).fill(0.5), 0, 15)).toBeCloseTo(0.25, 4);
   });
 
   test('rejects an empty signal', () => {

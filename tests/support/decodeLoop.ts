@@ -1,14 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { OfflineAudioContext } from 'node-web-audio-api';
 
-import type { SoundId } from '@/domain/sound';
+import { SAMPLE_RATE_HZ, type SoundId } from '@/domain/sound';
 import { getLoopPath } from '@/scripts/loops/paths';
-import { SAMPLE_RATE } from '@/scripts/loops/signal';
 
 /** Decodes the shipped file of `soundId` at 48 kHz. */
 export async function decodeLoop(soundId: SoundId): Promise<AudioBuffer> {
   // The copy has an ArrayBuffer of Jest's realm, which decodeAudioData checks with instanceof.
   const bytes = new Uint8Array(await readFile(getLoopPath(soundId)));
-  const context = new OfflineAudioContext({ length: 1, sampleRate: SAMPLE_RATE });
+  const context = new OfflineAudioContext({ length: 1, sampleRate: SAMPLE_RATE_HZ });
   return context.decodeAudioData(bytes.buffer);
 }

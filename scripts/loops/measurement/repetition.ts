@@ -1,5 +1,7 @@
+import { SAMPLE_RATE_HZ } from '@/domain/sound';
+
 import { applyFft, getFftSize } from '../fft';
-import { type Channels, SAMPLE_RATE, toFrameCount } from '../signal';
+import { type Channels, toFrameCount } from '../signal';
 
 // A global lookup per sample is slow inside Jest's sandbox.
 const { abs, max } = Math;
@@ -18,7 +20,7 @@ function measureAutocorrelation([left, right = left]: Channels): Float64Array {
   applyFft(real, imaginary);
 
   // In the transform of left + i * right, a bin and its mirror together hold the power of both channels.
-  const binWidthHz = SAMPLE_RATE / fftSize;
+  const binWidthHz = SAMPLE_RATE_HZ / fftSize;
   const binPowers = new Float64Array(fftSize);
   for (let bin = Math.ceil(LOW_HZ / binWidthHz); bin * binWidthHz <= HIGH_HZ; bin++) {
     const mirrorBin = fftSize - bin;

@@ -1,5 +1,7 @@
+import { SAMPLE_RATE_HZ } from '@/domain/sound';
+
 import { applyFft, getFftSize } from '../fft';
-import { SAMPLE_RATE, toDecibels } from '../signal';
+import { toDecibels } from '../signal';
 import { getMean } from './power';
 
 // A global lookup per sample is slow inside Jest's sandbox.
@@ -41,7 +43,7 @@ export function measureSpectrum(samples: Float32Array): PowerSpectrum {
       binPowers[positiveBin] += (real[bin] * real[bin] + imaginary[bin] * imaginary[bin]) * scale;
     }
   }
-  return { binWidthHz: SAMPLE_RATE / fftSize, binPowers };
+  return { binWidthHz: SAMPLE_RATE_HZ / fftSize, binPowers };
 }
 
 function getBandBins({ binWidthHz, binPowers }: PowerSpectrum, lowHz: number, highHz: number): number[] {

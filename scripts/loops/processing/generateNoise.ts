@@ -1,7 +1,8 @@
+import { SAMPLE_RATE_HZ } from '@/domain/sound';
 import { createRandom } from '@/utils/random';
 
 import { applyFft, getFftSize } from '../fft';
-import { type Channels, SAMPLE_RATE, toFrameCount } from '../signal';
+import { type Channels, toFrameCount } from '../signal';
 
 const LOWEST_HZ = 20;
 const HIGHEST_HZ = 20_000;
@@ -20,7 +21,7 @@ export function generateNoise({ exponent, durationSeconds, seed }: NoiseOptions)
   const getRandom = createRandom(seed);
   const frameCount = toFrameCount(durationSeconds);
   const fftSize = getFftSize(frameCount);
-  const binWidthHz = SAMPLE_RATE / fftSize;
+  const binWidthHz = SAMPLE_RATE_HZ / fftSize;
   const real = new Float64Array(fftSize);
   const imaginary = new Float64Array(fftSize);
 
