@@ -3,12 +3,15 @@ import type { ServiceContext } from './ServiceContext';
 /** The only caller of the ad provider. It makes no call and shows no ad from Play until the session ends. */
 export class AdScheduler {
   private isSoundsScreenFocused = false;
+  /** A summary restored from an earlier process may have had its interstitial already, so it gets none. */
+  private hasPlayedInThisProcess = false;
   /** The requests whose results still apply. The result of any other request is dropped. */
   private bannerRequest: Promise<boolean> | null = null;
   private interstitial: { isLoaded: boolean } | null = null;
 
   constructor(private readonly context: ServiceContext) {
     context.stores.playback.subscribe((current, previous) => {
+      if (current.status === 'playing') this.hasPlayedInThisProcess = true;
       if (current.status !== previous.status) this.updateAds();
     });
     // The phone may have come online while the app was in the background.
@@ -53,7 +56,7 @@ export class AdScheduler {
       const isLoaded = this.interstitial?.isLoaded;
       this.interstitial = null;
       if (isLoaded) await adProvider.showInterstitial();
-    } else if (!this.interstitial && stores.app.getState().isForeground) {
+    } else if (!this.interstitial && this.hasPlayedInThisProcess && stores.app.getState().isForeground) {
       const interstitial = { isLoaded: false };
       this.interstitial = interstitial;
       interstitial.isLoaded = await adProvider.loadInterstitial();

@@ -72,7 +72,7 @@ export function createServices(dependencies: Dependencies): Services {
   // Android may end a process that it started for the Stop action as soon as this listener resolves.
   dependencies.notificationPlatform.addStopListener(async () => {
     playbackController.stopPlayback('notification');
-    await Promise.all([playbackNotifier.updateNotification(), logRecovery]);
+    await Promise.all([playbackNotifier.updateNotification(), logRecovery, sessionRecorder.flushWrites()]);
   });
   return services;
 }
