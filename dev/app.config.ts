@@ -2,15 +2,18 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import * as path from 'node:path';
 
 import productionConfig from '../app.config';
+
+const ICON_PATH = path.join(__dirname, '../assets/images/icon.png');
 
 const config: ExpoConfig = {
   ...productionConfig,
   platforms: ['web'],
   plugins: [['expo-router', { sitemap: false }]],
-  icon: '../assets/images/icon.png',
-  web: { output: 'single', favicon: '../assets/images/icon.png' },
+  icon: ICON_PATH,
+  web: { output: 'single', favicon: ICON_PATH },
 };
 
 export default config;

@@ -4,7 +4,8 @@ import { createSession, type EndReason, endSession, type Session, updateSegments
 import type { SoundId } from '@/domain/sound';
 import { createRandom } from '@/utils/random';
 
-const START_HOURS = [1, 14, 22];
+const SEED = 35;
+const START_HOURS = [22, 14, 1];
 const SESSION_PROBABILITY = 0.8;
 const TIMER_MINUTES = [15, 30, 60, 90];
 const END_REASONS: EndReason[] = ['timer', 'timer', 'timer', 'user', 'user', 'notification', 'interrupted'];
@@ -21,7 +22,7 @@ const SOUND_SETS: SoundId[][] = [
 
 /** Returns up to three ended sessions for each of the `dayCount` days up to `now`, oldest first. */
 export function createSampleSessions(dayCount: number, now: number, createId: () => string): Session[] {
-  const getRandom = createRandom(dayCount);
+  const getRandom = createRandom(SEED);
   const pickItem = <Item>(items: Item[]): Item => items[Math.floor(getRandom() * items.length)];
 
   function createSampleSession(startedAt: number): Session {
@@ -39,9 +40,12 @@ export function createSampleSessions(dayCount: number, now: number, createId: ()
     return endSession(session, endReason, startedAt + seconds * 1000);
   }
 
-  return Array.from({ length: dayCount }, (_, index) => dayjs(now).add(index + 1 - dayCount, 'day'))
-    .flatMap((day) => START_HOURS.map((hour) => day.hour(hour).minute(Math.floor(getRandom() * 60))))
-    .filter(() => getRandom() < SESSION_PROBABILITY)
-    .map((start) => createSampleSession(start.valueOf()))
-    .filter((session) => session.lastHeartbeatAt <= now);
+  // Generated newest first, so that the recent sessions are the same for any dayCount.
+  return Array.from({ length: dayCount }, (_, index) => dayjs(now).subtract(index, 'day'))
+    .flatMap((day) => START_HOURS.map((hour) => day.hour(hour)))
+    .flatMap((hour) =>
+      getRandom() < SESSION_PROBABILITY ? createSampleSession(hour.minute(getRandom() * 60).valueOf()) : [],
+    )
+    .filter((session) => session.lastHeartbeatAt <= now)
+    .reverse();
 }

@@ -4,6 +4,8 @@ import type { Database, SqlValue } from '@/services/ports';
 
 /** Real SQLite, in memory, behind expo-sqlite's interface. */
 export class MemoryDatabase implements Database {
+  private isInTransaction = false;
+
   private constructor(readonly sqlite: SqlJsDatabase) {}
 
   static async open(fileBytes?: Uint8Array) {
@@ -33,11 +35,17 @@ export class MemoryDatabase implements Database {
   async withTransactionAsync(task: () => Promise<void>) {
     try {
       await this.execAsync('BEGIN');
+      this.isInTransaction = true;
       await task();
       await this.execAsync('COMMIT');
-    } catch (error) {
-      await this.execAsync('ROLLBACK');
-      throw error;
+      this.isInTransaction = false;
+    } finally {
+      this.rollBackOpenTransaction();
     }
+  }
+
+  rollBackOpenTransaction() {
+    if (this.isInTransaction) this.sqlite.exec('ROLLBACK');
+    this.isInTransaction = false;
   }
 }

@@ -30,7 +30,7 @@ export class TestPhone {
   readonly audioPlatform = new FakeAudioPlatform(this, this.clock);
   private decodingBarrier = Promise.resolve();
 
-  constructor(public database: MemoryDatabase) {}
+  constructor(readonly database: MemoryDatabase) {}
 
   createContext() {
     this.audioContexts.push(new FakeAudioContext(() => this.clock.getTime()));
@@ -78,12 +78,13 @@ export class TestPhone {
   async killApp() {
     this.databaseFaults.mode = 'unresponsive';
     this.databaseFaults = new DatabaseFaultInjector();
+    await flushPromises();
     this.clock.tickListeners.clear();
     this.audioPlatform.interruptionListeners.clear();
     for (const context of this.audioContexts) context.isClosed = true;
     jest.clearAllTimers();
-    // The exported file has only committed transactions.
-    this.database = await MemoryDatabase.open(this.database.sqlite.export());
+    this.decodingBarrier = Promise.resolve();
+    this.database.rollBackOpenTransaction();
   }
 
   async relaunchApp() {
@@ -157,9 +158,9 @@ export class TestPhone {
   }
 }
 
-export async function createTestPhone() {
+export async function createTestPhone(database?: MemoryDatabase) {
   jest.useFakeTimers();
-  return new TestPhone(await MemoryDatabase.open());
+  return new TestPhone(database ?? (await MemoryDatabase.open()));
 }
 
 export async function launchTestPhone() {

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { ServicesProvider } from '@/components/ServicesProvider';
 import { FakeInterstitial } from '@/dev/FakeAdViews';
+import type { TimerChoice } from '@/domain/timer';
 
 import { MemoryDatabase } from './MemoryDatabase';
 import { flushPromises } from './promises';
@@ -52,5 +53,12 @@ export async function renderApp(configurePhone?: (phone: RenderedPhone) => unkno
   const phone = new RenderedPhone(await MemoryDatabase.open());
   await configurePhone?.(phone);
   await phone.launchApp();
+  return phone;
+}
+
+/** Renders the app with Rain playing. */
+export async function renderPlayingApp(timerChoice?: TimerChoice) {
+  const phone = await renderApp();
+  await phone.playSounds(['rain'], timerChoice);
   return phone;
 }
