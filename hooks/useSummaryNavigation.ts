@@ -1,21 +1,18 @@
-import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useAppStore } from './useAppStore';
 
-/** Opens the summary above Sounds once for each ended session, as soon as the app is in the foreground. */
+/** While a summary is pending in the foreground, goes to Sounds and then opens the summary above it. */
 export function useSummaryNavigation(): void {
+  const pathname = usePathname();
   const isForeground = useAppStore('app', (state) => state.isForeground);
-  const sessionId = useAppStore('playback', (state) =>
-    state.status === 'stopped' ? state.session.id : null,
-  );
-  const openedSessionId = useRef<string | null>(null);
+  const isSummaryPending = useAppStore('playback', (state) => state.status === 'stopped');
 
   useEffect(() => {
-    if (!isForeground || sessionId === null || sessionId === openedSessionId.current) return;
-    openedSessionId.current = sessionId;
-    if (router.canDismiss()) router.dismissTo('/');
+    if (!isForeground || !isSummaryPending || pathname === '/summary') return;
+    if (pathname === '/') router.navigate('/summary');
+    else if (router.canDismiss()) router.dismissTo('/');
     else router.navigate('/');
-    router.push('/summary');
-  }, [isForeground, sessionId]);
+  }, [isForeground, isSummaryPending, pathname]);
 }

@@ -107,10 +107,12 @@ export class PlaybackController {
     this.engine.mixer?.releaseStoppedChannels();
 
     const current = this.state;
-    if (!isActive(previous) || current.status !== 'playing' || !current.timer) return;
+    if (!isActive(previous) || !isActive(current) || !current.timer) return;
     const isHeartbeat = current.session !== previous.session;
     const wasClockSetBack = current.lastTickAt < previous.lastTickAt;
-    if (isHeartbeat || wasClockSetBack) this.engine.mixer?.correctFadeDrift(this.getFade(current.timer));
+    if (isHeartbeat || wasClockSetBack || current.status !== previous.status) {
+      this.engine.mixer?.correctFadeDrift(this.getFade(current.timer));
+    }
   }
 
   private handleMixChange(): void {

@@ -19,7 +19,7 @@ import { startTickWatchdog } from './startTickWatchdog';
 
 export interface Services extends Pick<
   ServiceContext,
-  'stores' | 'i18n' | 'device' | 'clock' | 'BannerContent' | 'logError'
+  'stores' | 'i18n' | 'device' | 'BannerContent' | 'logError'
 > {
   adScheduler: AdScheduler;
   logDatabase: LogDatabase;
@@ -50,7 +50,6 @@ export function createServices(dependencies: Dependencies): Services {
     stores,
     i18n,
     device,
-    clock,
     BannerContent,
     logError,
     adScheduler: new AdScheduler(context),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconMessage } from '@/components/ui/IconMessage';
@@ -11,10 +11,14 @@ import { colors } from '@/theme';
 
 import { SavedMixRow } from './SavedMixRow';
 
+/** The sheet opens with these rows, which fill a phone's screen. The others render after it has opened. */
+const INITIAL_ROW_COUNT = 12;
+
 export function SavedMixList({ onApply }: { onApply: (savedMix: SavedMix) => void }): ReactNode {
   const { t } = useTranslation();
   const mixes = useAppStore('savedMixes', (state) => state.mixes);
   const matchingMix = useMatchingMix();
+  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
 
   if (mixes.length === 0) {
     return (
@@ -30,7 +34,7 @@ export function SavedMixList({ onApply }: { onApply: (savedMix: SavedMix) => voi
   }
   return (
     <ListGroup>
-      {mixes.map((savedMix) => (
+      {mixes.slice(0, rowCount).map((savedMix) => (
         <SavedMixRow
           key={savedMix.id}
           savedMix={savedMix}

@@ -73,10 +73,12 @@ export class AudioMixer {
     this.fadeTimes = { start, end };
   }
 
-  /** Reschedules the fade if its scheduled start has drifted from `fade`. */
+  /** Reschedules the fade if its scheduled start has drifted from `fade`, unless both have begun. */
   correctFadeDrift(fade: Fade): void {
     if (!this.fadeTimes) return;
-    const driftSeconds = this.context.currentTime + fade.delaySeconds - this.fadeTimes.start;
+    const now = this.context.currentTime;
+    if (fade.delaySeconds === 0 && now >= this.fadeTimes.start) return;
+    const driftSeconds = now + fade.delaySeconds - this.fadeTimes.start;
     if (Math.abs(driftSeconds) >= MAX_FADE_DRIFT_SECONDS) this.scheduleFade(fade);
   }
 

@@ -22,6 +22,38 @@ test('Rain + Brown is audible until its timer ends, and is recorded', async ({ a
   await expect(page.getByTestId('history-sound-brown')).toHaveText('15 min');
 });
 
+test('at the end of the timer, the real output passes through lower levels to silence', async ({
+  app,
+  page,
+}) => {
+  await app.toggleSounds('white');
+  await app.selectTimer(15);
+  await app.playFor(14 * 60 + 55);
+  await pollOutputLevel(page).toBeGreaterThan(AUDIBLE_LEVEL);
+
+  const levels = await page.evaluate(async () => {
+    const samples = [measureOutputLevel()];
+    while (samples.at(-1) !== 0) {
+      await new Promise((resolve) => setTimeout(resolve, 50));
+      samples.push(measureOutputLevel());
+    }
+    return samples;
+  });
+
+  const thirdsOfFullLevel = levels.map((level) => Math.round((3 * level) / Math.max(...levels)));
+  expect([...new Set(thirdsOfFullLevel.reverse())]).toEqual([0, 1, 2, 3]);
+});
+
+test('a summary is still open after a reload', async ({ app, page }) => {
+  await app.toggleSounds('waves');
+  await app.selectTimer(30);
+  await app.playFor(3600);
+
+  await page.reload();
+
+  await expect(page.getByTestId('summary-all-time')).toHaveText('30 min');
+});
+
 test('an overall volume of 0 silences the real output', async ({ app, page }) => {
   await app.toggleSounds('white');
   await app.pressButton('Play');

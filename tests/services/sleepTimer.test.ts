@@ -120,6 +120,16 @@ test('a fade length chosen during the fade leaves that fade unchanged', async ()
   expect(phone.listSessions()).toMatchObject([{ total_seconds: 904 }]);
 });
 
+test('the sound still fades when the wall clock jumps forward after the last heartbeat', async () => {
+  const phone = await startTestPlayback(['rain'], 15);
+  await phone.advanceTime(14 * MINUTE + 35 * SECOND);
+
+  phone.adjustWallClock(20 * SECOND);
+  await phone.advanceTime(7 * SECOND);
+
+  expect(phone.getAudibleLevels()).toEqual({ rain: 0.35 });
+});
+
 test.each([3 * SECOND, -3 * SECOND, -HOUR])(
   'the fade follows a wall clock that moved %i ms against the audio clock',
   async (offsetMs) => {
