@@ -30,7 +30,7 @@ export function HistoryContent({ history }: { history: ListeningHistory }): Reac
       )}
       <TotalsRow history={history} testIdPrefix="history" />
       <DailyChart days={days} now={readAt} />
-      {!isEmpty && (
+      {soundTotals.length > 0 && (
         <>
           <SectionHeading title={t('history.bySound')} />
           <SoundTotalList
@@ -38,6 +38,10 @@ export function HistoryContent({ history }: { history: ListeningHistory }): Reac
             testIdPrefix="history"
             footnote={soundTotals.length > 1 ? t('history.layeredNote') : undefined}
           />
+        </>
+      )}
+      {!isEmpty && (
+        <>
           <SectionHeading title={t('history.recentSessions')} />
           <RecentSessionList sessions={recentSessions} now={readAt} />
           <ClearHistoryButton />

@@ -24,6 +24,7 @@ export function ModalFrame({ label, justifyContent, scrimStyle, onDismiss, child
       behavior="padding"
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onDismiss}
       style={{ flex: 1, justifyContent, paddingTop: insets.top, overflow: 'hidden' }}

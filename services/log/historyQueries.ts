@@ -20,7 +20,7 @@ interface RecentSessionRow {
   sound_ids: string;
 }
 
-/** The number of rows that reach JavaScript does not grow with the age of the log. */
+/** The number of rows read does not grow with the age of the log. */
 export async function selectHistory(database: Database, now: number): Promise<ListeningHistory> {
   return {
     ...(await selectCalendarTotals(database, now)),
@@ -46,7 +46,7 @@ export async function selectCalendarTotals(database: Database, now: number): Pro
 
 async function selectAllTimeSeconds(database: Database): Promise<number> {
   const [{ seconds }] = await database.getAllAsync<{ seconds: number }>(
-    'SELECT COALESCE(SUM(total_seconds), 0) AS seconds FROM sessions',
+    'SELECT seconds FROM all_time_total',
     [],
   );
   return seconds;
@@ -54,10 +54,7 @@ async function selectAllTimeSeconds(database: Database): Promise<number> {
 
 function selectSoundTotals(database: Database): Promise<SoundTotal[]> {
   return database.getAllAsync<SoundTotal>(
-    `SELECT sound_id AS soundId, SUM(seconds) AS seconds
-     FROM sound_segments
-     GROUP BY sound_id
-     ORDER BY SUM(seconds) DESC, sound_id`,
+    'SELECT sound_id AS soundId, seconds FROM sound_totals WHERE seconds > 0 ORDER BY seconds DESC, sound_id',
     [],
   );
 }

@@ -73,10 +73,12 @@ export async function upsertSegments(
     seconds: getSegmentSeconds(session, segment),
   }));
   await database.runAsync(
-    `INSERT OR REPLACE INTO sound_segments (session_id, id, sound_id, started_at, ended_at, seconds)
+    `INSERT INTO sound_segments (session_id, id, sound_id, started_at, ended_at, seconds)
      SELECT ?, value ->> 'id', value ->> 'soundId', value ->> 'startedAt', value ->> 'endedAt',
             value ->> 'seconds'
-     FROM json_each(?)`,
+     FROM json_each(?)
+     WHERE true -- Without a WHERE clause, SQLite parses ON as the start of a join condition.
+     ON CONFLICT (id) DO UPDATE SET ended_at = excluded.ended_at, seconds = excluded.seconds`,
     [session.id, JSON.stringify(rows)],
   );
 }
@@ -89,7 +91,7 @@ export async function deleteSession(database: Database, sessionId: string): Prom
 /** `secure_delete` zeroes the rows in the file, and the checkpoint removes their copies from the WAL. */
 export async function deleteAllSessions(database: Database): Promise<void> {
   await database.withTransactionAsync(() =>
-    database.execAsync('DELETE FROM sound_segments; DELETE FROM sessions;'),
+    database.execAsync('DELETE FROM sound_totals; DELETE FROM sound_segments; DELETE FROM sessions;'),
   );
   await database.execAsync('PRAGMA wal_checkpoint(TRUNCATE);');
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SLOW_AD_DELAY_MS } from '@/dev/FakeAdProvider';
 import { isActive } from '@/domain/playback';

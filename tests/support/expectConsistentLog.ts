@@ -2,11 +2,24 @@ import type { TestPhone } from './TestPhone';
 
 const getSecondsBetween = (start: string, end: string) => (Date.parse(end) - Date.parse(start)) / 1000;
 
+function expectTotalsToMatchRows({ database }: TestPhone) {
+  expect(database.selectRows('SELECT seconds FROM all_time_total')).toEqual(
+    database.selectRows('SELECT TOTAL(total_seconds) AS seconds FROM sessions'),
+  );
+  expect(database.selectRows('SELECT * FROM sound_totals WHERE seconds != 0 ORDER BY sound_id')).toEqual(
+    database.selectRows(
+      `SELECT sound_id, SUM(seconds) AS seconds FROM sound_segments
+       WHERE seconds != 0 GROUP BY sound_id ORDER BY sound_id`,
+    ),
+  );
+}
+
 /** Asserts the rules that hold for the stored log after every committed transaction. */
 export function expectConsistentLog(phone: TestPhone) {
   const sessions = phone.listSessions();
   expect(sessions.filter((session) => session.ended_at === null).length).toBeLessThanOrEqual(1);
   expect(phone.database.selectRows('PRAGMA foreign_key_check')).toEqual([]);
+  expectTotalsToMatchRows(phone);
 
   for (const session of sessions) {
     expect(session.total_seconds).toBe(
