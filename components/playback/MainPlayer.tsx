@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/ui/AppIcon';
+import type { GlyphName } from '@/components/ui/AppIcon';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_VOLUME } from '@/domain/mix';
 import { getTimer } from '@/domain/playback';
@@ -14,7 +14,7 @@ import { colors } from '@/theme';
 
 import { PlayerPill } from './PlayerPill';
 
-function getVolumeIcon(volume: number): IconName {
+function getVolumeIcon(volume: number): GlyphName {
   if (volume === 0) return 'volume-off';
   return volume < MAX_VOLUME ? 'volume-down' : 'volume-up';
 }

@@ -25,6 +25,8 @@ const HILL_ELEVATION = 64;
 
 const TEXT_MARGIN = 22;
 const TITLE_SIZE = 26;
+/** A longer mix name is set smaller, so that the tiles do not move when a slider replaces it. */
+const LONG_TITLE = { minLength: 27, size: 17 };
 /** On a narrower screen the title and the ring shrink in proportion. */
 const FULL_SIZE_WIDTH = 390;
 const LARGE_TEXT_RING_SCALE = 1.4;
@@ -44,7 +46,8 @@ export function SceneHeader(): ReactNode {
   const ringRadius = (RING_SIZE * ringScale) / 2;
   const moonX = (width + Math.min(width, sizes.maxContentWidth)) / 2 - TEXT_MARGIN - ringRadius;
   const moonElevation = MOON_ELEVATION * sceneScale;
-  const titleSize = TITLE_SIZE * widthRatio * Math.sqrt(sceneScale);
+  const baseTitleSize = mixTitle.length >= LONG_TITLE.minLength ? LONG_TITLE.size : TITLE_SIZE;
+  const titleSize = baseTitleSize * widthRatio * Math.sqrt(sceneScale);
   const textClearance = isStacked
     ? { marginBottom: moonElevation + ringRadius }
     : {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { AppIcon, type IconName } from '@/components/ui/AppIcon';
+import { AppIcon, type GlyphName } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { useResponsiveLayout } from '@/hooks/useResponsiveLayout';
 
 import { tileStyles } from './tileStyles';
 
 interface Props {
-  icon: IconName;
+  icon: GlyphName;
   tint: string;
   text: string;
 }

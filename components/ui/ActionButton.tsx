@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '@/theme';
 
-import { AppIcon, type IconName } from './AppIcon';
+import { AppIcon, type GlyphName } from './AppIcon';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
@@ -11,7 +11,7 @@ interface Props {
   label: string;
   onPress: () => void;
   variant?: 'primary' | 'secondary' | 'destructive';
-  icon?: IconName;
+  icon?: GlyphName;
   /** Hides the label's text. It remains the accessible name. */
   isIconOnly?: boolean;
   isDisabled?: boolean;

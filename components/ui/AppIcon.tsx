@@ -4,10 +4,10 @@ import { type ColorValue, View } from 'react-native';
 
 import { colors } from '@/theme';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type GlyphName = keyof typeof MaterialIcons.glyphMap;
 
 interface Props {
-  name: IconName;
+  name: GlyphName;
   size?: number;
   color?: ColorValue;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, radii } from '@/theme';
 
-import { AppIcon, type IconName } from './AppIcon';
+import { AppIcon, type GlyphName } from './AppIcon';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
@@ -18,7 +18,7 @@ export interface ChipOption<Value> {
   /** The accessible name, and the visible text unless `shortLabel` or `icon` is set. */
   label: string;
   shortLabel?: string;
-  icon?: IconName;
+  icon?: GlyphName;
 }
 
 interface Props<Value> {

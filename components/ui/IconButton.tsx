@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet } from 'react-native';
 
-import { AppIcon, type IconName } from './AppIcon';
+import { AppIcon, type GlyphName } from './AppIcon';
 import { AppPressable } from './AppPressable';
 
 interface Props extends AccessibilityProps {
-  icon: IconName;
+  icon: GlyphName;
   label: string;
   color?: string;
   onPress: () => void;

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, spacing, tintOpacities } from '@/theme';
 
-import { AppIcon, type IconName } from './AppIcon';
+import { AppIcon, type GlyphName } from './AppIcon';
 import { AppText } from './AppText';
 
 interface Props {
-  icon: IconName;
+  icon: GlyphName;
   tint: string;
   title: string;
   message: string;
