@@ -12,6 +12,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   // Firebase Messaging, a Maven dependency of expo-notifications.
   'com.google.android.c2dm.permission.RECEIVE',

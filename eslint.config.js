@@ -12,7 +12,7 @@ const importZones = [
   { target: SUPPORT_DIRECTORIES, from: LAYERS.filter((layer) => layer !== './domain') },
   { target: SOURCE_DIRECTORIES, from: './platform', message: 'Only an entry point imports platform/.' },
   {
-    target: [...SOURCE_DIRECTORIES, './platform', './index.ts'],
+    target: [...SOURCE_DIRECTORIES, './platform', './index.ts', './createApp.tsx'],
     from: ['./dev', './scripts', './tests'],
     message: 'Production code does not import dev/, scripts/ or tests/.',
   },

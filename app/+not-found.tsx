@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ProblemPage } from '@/components/ProblemPage';
+import { ErrorPage } from '@/components/ErrorPage';
 
 export default function NotFoundRoute(): ReactNode {
-  return <ProblemPage problem="notFound" onAction={() => router.dismissTo('/')} />;
+  return <ErrorPage errorType="notFound" onAction={() => router.dismissTo('/')} />;
 }

@@ -7,7 +7,7 @@ import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { NoticeOverlay } from '@/components/notices/NoticeOverlay';
-import { ProblemPage } from '@/components/ProblemPage';
+import { ErrorPage } from '@/components/ErrorPage';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useSummaryNavigation } from '@/hooks/useSummaryNavigation';
 import { colors, fontAssets } from '@/theme';
@@ -22,7 +22,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => SplashScreen.hide(), []);
-  return <ProblemPage problem="unexpectedError" onAction={retry} />;
+  return <ErrorPage errorType="unexpectedError" onAction={retry} />;
 }
 
 function RootNavigator(): ReactNode {

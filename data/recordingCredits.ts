@@ -1,6 +1,6 @@
 import type { SoundId } from '@/domain/sound';
 
-export interface RecordingCredit {
+interface RecordingCredit {
   soundId: SoundId;
   author: string;
   editor?: string;

@@ -8,6 +8,7 @@ export const SLOW_AD_DELAY_MS = 3000;
 
 export class FakeAdProvider implements AdProvider {
   mode: AdMode = 'failure';
+  shouldThrowInRender = false;
   readonly interstitialStore = createStore(() => ({ isVisible: false }));
 
   showBanner(): Promise<boolean> {

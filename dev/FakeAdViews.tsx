@@ -7,7 +7,8 @@ import { colors, radii, spacing } from '@/theme';
 
 import type { FakeAdProvider } from './FakeAdProvider';
 
-export function FakeBanner(): ReactNode {
+export function FakeBanner({ adProvider }: { adProvider: FakeAdProvider }): ReactNode {
+  if (adProvider.shouldThrowInRender) throw new Error('Injected render failure in FakeBanner');
   return (
     <View style={styles.banner}>
       <AppText variant="caption" isCentered>

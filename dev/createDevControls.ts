@@ -11,7 +11,7 @@ import type { FakeNotificationPlatform } from './FakeNotificationPlatform';
 import { insertSessions } from './insertSessions';
 
 /** For the browser console and Playwright. docs/development.md describes each function. */
-export interface DevControls {
+interface DevControls {
   advanceTime(durationMs: number): Promise<void>;
   pressNotificationStop(): Promise<void>;
   emitInterruption(): void;
@@ -22,6 +22,7 @@ export interface DevControls {
   denyNotificationPermission(): void;
   seedHistory(dayCount: number): Promise<void>;
   failAudioStart(): void;
+  failRender(): void;
   setDatabaseMode(mode: DatabaseMode): void;
 }
 
@@ -29,7 +30,7 @@ declare global {
   var devControls: DevControls;
 }
 
-interface StandIns {
+interface Fakes {
   audioPlatform: FakeAudioPlatform;
   notificationPlatform: FakeNotificationPlatform;
   adProvider: FakeAdProvider;
@@ -39,10 +40,10 @@ interface StandIns {
   databaseFaults: DatabaseFaultInjector;
 }
 
-export function createDevControls(services: Services, standIns: StandIns): DevControls {
+export function createDevControls(services: Services, fakes: Fakes): DevControls {
   const { adScheduler, logDatabase, sessionRecorder, stores } = services;
   const { audioPlatform, notificationPlatform, adProvider, clock, createId, audioBackend, databaseFaults } =
-    standIns;
+    fakes;
   return {
     async advanceTime(durationMs) {
       // A sound that is still decoding would miss the whole of durationMs.
@@ -68,6 +69,10 @@ export function createDevControls(services: Services, standIns: StandIns): DevCo
     },
     failAudioStart() {
       audioPlatform.shouldFailToOpen = true;
+    },
+    failRender() {
+      adProvider.shouldThrowInRender = true;
+      this.setAdMode('success');
     },
     setDatabaseMode(mode) {
       databaseFaults.mode = mode;

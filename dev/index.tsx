@@ -20,13 +20,14 @@ import { FakeNotificationPlatform } from './FakeNotificationPlatform';
 const clock = new FakeClock(() => Date.now());
 const audioBackend = new BrowserAudioBackend();
 const databaseFaults = new DatabaseFaultInjector();
+const adProvider = new FakeAdProvider();
 const dependencies = {
   ...storageDependencies,
   openDatabase: async () => databaseFaults.wrapDatabase(await storageDependencies.openDatabase()),
   audioPlatform: new FakeAudioPlatform(audioBackend, clock),
   notificationPlatform: new FakeNotificationPlatform(),
-  adProvider: new FakeAdProvider(),
-  BannerContent: FakeBanner,
+  adProvider,
+  BannerContent: () => <FakeBanner adProvider={adProvider} />,
   device: {
     ...nativeDevice,
     openSystemSettings: () => console.info('A phone opens its system settings here.'),
@@ -43,6 +44,6 @@ globalThis.devControls = createDevControls(services, { ...dependencies, audioBac
 registerRootComponent(() => (
   <>
     <App />
-    <FakeInterstitial adProvider={dependencies.adProvider} />
+    <FakeInterstitial adProvider={adProvider} />
   </>
 ));

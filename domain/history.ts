@@ -51,6 +51,10 @@ export function getChartDayRanges(now: number): TimeRange[] {
   });
 }
 
+export function isHistoryEmpty(history: ListeningHistory): boolean {
+  return history.recentSessions.length === 0;
+}
+
 export function sumDays(days: DayTotal[]): number {
   return days.reduce((sum, day) => sum + day.seconds, 0);
 }

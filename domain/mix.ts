@@ -10,7 +10,7 @@ export interface SoundVolume {
   volume: number;
 }
 
-export interface MixSetting extends SoundVolume {
+interface MixSetting extends SoundVolume {
   enabled: boolean;
 }
 

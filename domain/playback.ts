@@ -107,6 +107,7 @@ function reduceTick(state: ActivePlayback, now: number): PlaybackState {
   const { session, timer } = state;
   if (timer && now >= getFadeEnd(timer)) return endPlayback(state, 'timer', now);
 
+  // It is due when the next tick would be too late, so that a kill loses at most the interval.
   const isHeartbeatDue = now + TICK_INTERVAL_MS > session.lastHeartbeatAt + HEARTBEAT_INTERVAL_MS;
   return {
     status: timer && now >= timer.endsAt ? 'fading' : 'playing',

@@ -67,13 +67,12 @@ export function endSession(session: Session, endReason: EndReason, time: number)
   return { ...updateSegments(session, [], getPlayingSoundIds(session), time), endedAt: time, endReason };
 }
 
-function getRecordedRange(session: Session): TimeRange {
+export function getRecordedRange(session: Session): TimeRange {
   return { start: session.startedAt, end: session.lastHeartbeatAt };
 }
 
 export function getSessionSeconds(session: Session): number {
-  const range = getRecordedRange(session);
-  return getOverlapSeconds(range, range);
+  return Math.floor((session.lastHeartbeatAt - session.startedAt) / 1000);
 }
 
 export function getSegmentSeconds(session: Session, segment: SoundSegment): number {

@@ -5,7 +5,7 @@ export const FADE_SECONDS_CHOICES = [4, 60, 300] as const;
 
 /** A number of minutes, or no timer. */
 export type TimerChoice = (typeof TIMER_CHOICES)[number];
-export type FadeSeconds = (typeof FADE_SECONDS_CHOICES)[number];
+type FadeSeconds = (typeof FADE_SECONDS_CHOICES)[number];
 
 export interface SleepTimer {
   minutes: number;

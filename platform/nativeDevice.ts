@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { Device } from '@/services/ports';
 
@@ -16,7 +16,12 @@ export const nativeDevice: Device = {
     listener(AppState.currentState !== 'background');
     AppState.addEventListener('change', (state) => listener(state !== 'background'));
   },
-  playHaptic: () => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  playHaptic() {
+    // On Android, impactAsync runs the vibration motor for 50 ms, which is a buzz and not a tick.
+    if (Platform.OS === 'android')
+      void Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key);
+    else void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+  },
   openSystemSettings: () => void Linking.openSettings(),
   openUrl: (url) => void Linking.openURL(url),
 };

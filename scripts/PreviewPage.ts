@@ -62,13 +62,13 @@ export class PreviewPage {
     await this.getControl('radio', this.t('duration.spokenMinutes', { count: minutes })).click();
   }
 
-  async advanceTime(seconds: number): Promise<void> {
-    await this.page.evaluate((durationMs) => devControls.advanceTime(durationMs), seconds * 1000);
+  async advanceTime(durationMs: number): Promise<void> {
+    await this.page.evaluate((value) => devControls.advanceTime(value), durationMs);
   }
 
-  async playFor(seconds: number): Promise<void> {
+  async playForDuration(durationMs: number): Promise<void> {
     await this.pressButton(this.t('player.play'));
-    await this.advanceTime(seconds);
+    await this.advanceTime(durationMs);
   }
 
   async seedHistory(dayCount: number): Promise<void> {

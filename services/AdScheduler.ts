@@ -37,12 +37,15 @@ export class AdScheduler {
   }
 
   private async updateBanner(): Promise<void> {
-    const { adProvider, stores } = this.context;
+    const { adProvider, stores, logError } = this.context;
     if (stores.playback.getState().status !== 'idle' || !this.isSoundsScreenFocused) {
       this.bannerRequest = null;
       stores.ads.setState({ isBannerVisible: false });
     } else if (!this.bannerRequest) {
-      const request = adProvider.showBanner();
+      const request = adProvider.showBanner().catch((error) => {
+        logError(error);
+        return false;
+      });
       this.bannerRequest = request;
       const isBannerVisible = await request;
       if (this.bannerRequest === request) stores.ads.setState({ isBannerVisible });

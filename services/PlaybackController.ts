@@ -34,7 +34,7 @@ export class PlaybackController {
     const { audioPlatform, logError, stores } = context;
     this.engine = new AudioEngine(audioPlatform, logError, {
       onTick: () => this.handleTick(),
-      onInterruption: () => this.stopPlayback('interrupted'),
+      onInterruption: () => this.handleInterruption(),
     });
     this.bufferCache = new SoundBufferCache(audioPlatform, {
       onLoad: () => this.applyMix(),
@@ -108,11 +108,16 @@ export class PlaybackController {
 
     const current = this.state;
     if (!isActive(previous) || !isActive(current) || !current.timer) return;
-    const isHeartbeat = current.session !== previous.session;
+    const isHeartbeat = current.session.lastHeartbeatAt !== previous.session.lastHeartbeatAt;
     const wasClockSetBack = current.lastTickAt < previous.lastTickAt;
     if (isHeartbeat || wasClockSetBack || current.status !== previous.status) {
       this.engine.mixer?.correctFadeDrift(this.getFade(current.timer));
     }
+  }
+
+  private handleInterruption(): void {
+    if (this.state.status === 'starting') this.handleAudioError(new Error('The system refused audio focus'));
+    else this.stopPlayback('interrupted');
   }
 
   private handleMixChange(): void {

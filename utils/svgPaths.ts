@@ -1,6 +1,6 @@
 import { createRandom } from './random';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

@@ -8,6 +8,7 @@ import { TabPage } from '@/components/TabPage';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconMessage } from '@/components/ui/IconMessage';
 import { Panel } from '@/components/ui/Panel';
+import { isHistoryEmpty } from '@/domain/history';
 import { useListeningHistory } from '@/hooks/useListeningHistory';
 import { colors, spacing } from '@/theme';
 
@@ -15,7 +16,7 @@ export default function HistoryRoute(): ReactNode {
   const { t } = useTranslation();
   const { history, hasError, retryRead } = useListeningHistory();
   const scrollViewRef = useRef<ScrollView>(null);
-  const isEmpty = history?.recentSessions.length === 0;
+  const isEmpty = history !== null && isHistoryEmpty(history);
 
   // Clear history is at the end of the page, and the empty state at its start.
   useEffect(() => {

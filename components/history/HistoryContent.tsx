@@ -6,7 +6,7 @@ import { ScenePanel } from '@/components/scene/ScenePanel';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import type { ListeningHistory } from '@/domain/history';
+import { isHistoryEmpty, type ListeningHistory } from '@/domain/history';
 
 import { ClearHistoryButton } from './ClearHistoryButton';
 import { DailyChart } from './DailyChart';
@@ -17,7 +17,7 @@ import { TotalsRow } from './TotalsRow';
 export function HistoryContent({ history }: { history: ListeningHistory }): ReactNode {
   const { t } = useTranslation();
   const { days, readAt, soundTotals, recentSessions } = history;
-  const isEmpty = recentSessions.length === 0;
+  const isEmpty = isHistoryEmpty(history);
   return (
     <>
       {isEmpty && (

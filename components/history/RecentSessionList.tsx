@@ -6,7 +6,9 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SoundBadge } from '@/components/ui/SoundBadge';
 import type { RecentSession } from '@/domain/history';
+import { isActive } from '@/domain/playback';
 import { sortForTitle } from '@/domain/sound';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useDateLocale } from '@/hooks/useDateLocale';
 import { formatDay, formatTimeOfDay } from '@/i18n/formatDate';
 import { formatDuration } from '@/i18n/formatDuration';
@@ -22,6 +24,8 @@ interface Props {
 export function RecentSessionList({ sessions, now }: Props): ReactNode {
   const { t } = useTranslation();
   const dateLocale = useDateLocale();
+  // Any other open session has ended, and its final write has failed.
+  const activeSessionId = useAppStore('playback', (state) => (isActive(state) ? state.session.id : null));
   return (
     <ListGroup>
       {sessions.map(({ id, soundIds, startedAt, totalSeconds, endReason }) => (
@@ -33,7 +37,7 @@ export function RecentSessionList({ sessions, now }: Props): ReactNode {
             caption={
               <>
                 {formatDay(dateLocale, startedAt, now)}, {formatTimeOfDay(dateLocale, startedAt)} ·{' '}
-                <EndReasonText endReason={endReason} />
+                <EndReasonText endReason={id === activeSessionId ? null : (endReason ?? 'interrupted')} />
               </>
             }
           />

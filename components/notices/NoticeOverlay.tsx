@@ -7,6 +7,7 @@ import { FadeTransition } from '@/components/ui/FadeTransition';
 import { useAppStore } from '@/hooks/useAppStore';
 import { colors, radii, shadows, spacing } from '@/theme';
 
+import { AboveModals } from './AboveModals';
 import { PermissionHint } from './PermissionHint';
 import { ToastMessage } from './ToastMessage';
 
@@ -15,18 +16,20 @@ export function NoticeOverlay(): ReactNode {
   const insets = useSafeAreaInsets();
   const { toast, isPermissionHintVisible } = useAppStore('notices', (state) => state);
   return (
-    <ContentColumn style={[styles.overlay, { top: Math.max(insets.top, spacing.lg) }]}>
-      {toast && (
-        <FadeTransition style={styles.notice}>
-          <ToastMessage toast={toast} />
-        </FadeTransition>
-      )}
-      {isPermissionHintVisible && (
-        <FadeTransition style={[styles.notice, styles.hint]}>
-          <PermissionHint />
-        </FadeTransition>
-      )}
-    </ContentColumn>
+    <AboveModals>
+      <ContentColumn style={[styles.overlay, { top: Math.max(insets.top, spacing.lg) }]}>
+        {toast && (
+          <FadeTransition style={styles.notice}>
+            <ToastMessage toast={toast} />
+          </FadeTransition>
+        )}
+        {isPermissionHintVisible && (
+          <FadeTransition style={[styles.notice, styles.hint]}>
+            <PermissionHint />
+          </FadeTransition>
+        )}
+      </ContentColumn>
+    </AboveModals>
   );
 }
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { FadeTransition } from '@/components/ui/FadeTransition';
 import type { SoundId } from '@/domain/sound';
@@ -31,24 +32,27 @@ export function NightScene(props: Props): ReactNode {
 
   return (
     <SceneContext value={geometry}>
-      <View aria-hidden style={[styles.scene, { bottom: -SCENE_OVERHANG * scale }]}>
-        <View style={[styles.upperSky, { marginBottom: (SCENE_BOTTOM - 1) * scale }]} />
-        <Sky />
-        {renderLayer('pink', <HazeLayer soundId="pink" />)}
-        {renderLayer('brown', <HazeLayer soundId="brown" />)}
-        {isMoonVisible && (
-          <FadeTransition style={StyleSheet.absoluteFill}>
-            <Moon />
-          </FadeTransition>
-        )}
-        <Sea />
-        {renderLayer('white', <HazeLayer soundId="white" />)}
-        {renderLayer('waves', <WavesLayer />)}
-        <Shore />
-        {renderLayer('campfire', <CampfireLayer />)}
-        {renderLayer('wind', <WindLayer />)}
-        {renderLayer('rain', <RainLayer />)}
-      </View>
+      {/* Layers fade when a sound is toggled, but not when the whole scene appears or disappears. */}
+      <LayoutAnimationConfig skipEntering skipExiting>
+        <View aria-hidden style={[styles.scene, { bottom: -SCENE_OVERHANG * scale }]}>
+          <View style={[styles.upperSky, { marginBottom: (SCENE_BOTTOM - 1) * scale }]} />
+          <Sky />
+          {renderLayer('pink', <HazeLayer soundId="pink" />)}
+          {renderLayer('brown', <HazeLayer soundId="brown" />)}
+          {isMoonVisible && (
+            <FadeTransition style={StyleSheet.absoluteFill}>
+              <Moon />
+            </FadeTransition>
+          )}
+          <Sea />
+          {renderLayer('white', <HazeLayer soundId="white" />)}
+          {renderLayer('waves', <WavesLayer />)}
+          <Shore />
+          {renderLayer('campfire', <CampfireLayer />)}
+          {renderLayer('wind', <WindLayer />)}
+          {renderLayer('rain', <RainLayer />)}
+        </View>
+      </LayoutAnimationConfig>
     </SceneContext>
   );
 }

@@ -81,7 +81,13 @@ export function SceneLayer({ bounds: { x, y, width, height }, motion, children }
         motionStyle,
       ]}
     >
-      <Svg width={width * scale} height={height * scale} viewBox={`${x} ${y} ${width} ${height}`}>
+      {/* react-native-svg truncates a fractional size, which would leave a stripe at the screen's edge. */}
+      <Svg
+        width={Math.ceil(width * scale)}
+        height={Math.ceil(height * scale)}
+        preserveAspectRatio="none"
+        viewBox={`${x} ${y} ${width} ${height}`}
+      >
         {children}
       </Svg>
     </Animated.View>

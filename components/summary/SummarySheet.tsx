@@ -12,7 +12,7 @@ import { AppText } from '@/components/ui/AppText';
 import { InlineWarning } from '@/components/ui/InlineWarning';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Panel } from '@/components/ui/Panel';
-import { getSessionSeconds, getSoundTotals, type Session } from '@/domain/session';
+import { getRecordedRange, getSessionSeconds, getSoundTotals, type Session } from '@/domain/session';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDateLocale } from '@/hooks/useDateLocale';
 import { useListeningHistory } from '@/hooks/useListeningHistory';
@@ -45,7 +45,7 @@ export function SummarySheet({ session }: { session: Session }): ReactNode {
           testID="summary-session"
         />
         <AppText variant="caption" isCentered>
-          {formatTimeRange(dateLocale, { start: session.startedAt, end: session.lastHeartbeatAt })} ·{' '}
+          {formatTimeRange(dateLocale, getRecordedRange(session))} ·{' '}
           <EndReasonText endReason={session.endReason} />
         </AppText>
       </View>

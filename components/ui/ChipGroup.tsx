@@ -45,6 +45,7 @@ export function ChipGroup<Value>({ label, options, selectedValue, onSelect }: Pr
           key={option.label}
           role="radio"
           label={option.label}
+          accessibilityHint={label}
           aria-checked={option.value === selectedValue}
           hasHaptic
           onPress={() => onSelect(option.value)}

@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -13,7 +14,6 @@ const TRACK_INSET = Platform.select({ android: 16, default: THUMB_SIZE / 2 });
 /** A touch that first moves this far sideways drags the slider; one that first moves vertically scrolls. */
 const DRAG_THRESHOLD = { x: 4, y: 8 };
 const SCREEN_READER_STEP = 5;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
   label: string;
@@ -38,6 +38,7 @@ export function LevelSlider({
   onPreview,
   onCommit,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const [width, setWidth] = useState(0);
 
   function getVolumeAt(x: number): number {
@@ -68,7 +69,10 @@ export function LevelSlider({
       <View
         accessible
         accessibilityRole="adjustable"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[
+          { name: 'increment', label: t('sounds.louder') },
+          { name: 'decrement', label: t('sounds.quieter') },
+        ]}
         onAccessibilityAction={adjustVolume}
         aria-label={label}
         aria-disabled={isDisabled}

@@ -17,7 +17,7 @@ export function ModalDialog({ label, children }: Props): ReactNode {
   const closeModal = useCloseModal();
   const insets = useSafeAreaInsets();
   return (
-    <ModalFrame label={label} justifyContent="center" onDismiss={closeModal}>
+    <ModalFrame label={label} kind="dialog" onDismiss={closeModal}>
       <Panel style={[styles.dialog, { marginBottom: Math.max(insets.bottom, spacing.sm) }]}>
         <ScrollView
           alwaysBounceVertical={false}

@@ -4,24 +4,30 @@ import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors } from '@/theme';
 
 interface Props {
   label: string;
-  justifyContent: 'center' | 'flex-end';
+  /** A sheet has no text field, and does not move for the keyboard of a dialog above it. */
+  kind: 'dialog' | 'sheet';
   scrimStyle?: ComponentProps<typeof Animated.View>['style'];
   onDismiss: () => void;
   children: ReactNode;
 }
 
 /** The scrim, keyboard avoidance and screen-reader behavior of a modal route. Android Back pops the route. */
-export function ModalFrame({ label, justifyContent, scrimStyle, onDismiss, children }: Props): ReactNode {
+export function ModalFrame({ label, kind, scrimStyle, onDismiss, children }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const justifyContent = kind === 'dialog' ? 'center' : 'flex-end';
+  // VoiceOver does not read the label of a container.
+  useAnnouncement(label);
   return (
     // An edge-to-edge Android window does not resize for the keyboard, so both platforms use padding.
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={kind === 'dialog'}
       role="dialog"
       aria-modal
       accessibilityViewIsModal

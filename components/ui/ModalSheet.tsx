@@ -30,7 +30,7 @@ export function ModalSheet({ label, transition, header, footer, children }: Prop
   const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.lg);
 
   return (
-    <ModalFrame label={label} justifyContent="flex-end" scrimStyle={scrimStyle} onDismiss={closeSheet}>
+    <ModalFrame label={label} kind="sheet" scrimStyle={scrimStyle} onDismiss={closeSheet}>
       <GestureDetector gesture={swipeGesture}>
         <Animated.View style={[styles.sheet, { paddingBottom }, slideStyle]}>
           <Svg width="100%" height={GLOW_HEIGHT} style={styles.glow}>

@@ -7,7 +7,7 @@ import { type Channels } from './signal';
 
 const INT16_FULL_SCALE = 2 ** 15;
 
-export interface Recording {
+interface Recording {
   fileName: string;
   channelCount: number;
   /** ffmpeg audio filters, applied in order. */

@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 
 import { SAMPLE_RATE_HZ, SOUND_IDS, type SoundId } from '@/domain/sound';
-import { decodeLoop } from '@/tests/support/decodeLoop';
+import { decodeLoop } from './decodeLoop';
 
 import { measureLoudness } from './measurement/loudness';
 import { measureMixPeak } from './measurement/peak';
@@ -16,8 +16,8 @@ import { getSpectralSlope, measureSpectrum } from './measurement/spectrum';
 import { getLoopPath } from './paths';
 import { type Channels, copyChannels } from './signal';
 
-function formatComparison({ atSeam, elsewhere }: SeamComparison, fractionDigits: number): string {
-  return `${atSeam.toFixed(fractionDigits)} (${elsewhere.toFixed(fractionDigits)})`;
+function formatComparison({ atSeam, baseline }: SeamComparison, fractionDigits: number): string {
+  return `${atSeam.toFixed(fractionDigits)} (${baseline.toFixed(fractionDigits)})`;
 }
 
 function createReportRow(soundId: SoundId, loop: Channels): Record<string, string> {

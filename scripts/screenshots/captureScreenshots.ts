@@ -54,7 +54,7 @@ for (const { name, viewport, insets, language, scenarioNames } of VARIANTS) {
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
         const app = new PreviewPage(page, createI18n().getFixedT(language));
         await app.openPath('/');
-        await app.advanceTime((START_TIME - Date.now()) / 1000);
+        await app.advanceTime(START_TIME - Date.now());
 
         for (const runStep of SCENARIOS[scenarioName]) await runStep(app);
 

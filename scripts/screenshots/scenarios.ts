@@ -4,8 +4,9 @@ import type { PreviewPage } from '../PreviewPage';
 
 type Step = (app: PreviewPage) => Promise<unknown>;
 
-const MINUTE = 60;
-const HOUR = 3600;
+const SECOND_MS = 1000;
+const MINUTE_MS = 60 * SECOND_MS;
+const HOUR_MS = 60 * MINUTE_MS;
 const KEYBOARD_HEIGHT = 260;
 
 async function selectRainAndBrown(app: PreviewPage): Promise<void> {
@@ -41,18 +42,15 @@ const openSettings: Step = (app) => app.openTab('settings');
 const stopPlayback: Step = (app) => app.pressButton(app.t('player.stop'));
 const seedMonth: Step = (app) => app.seedHistory(35);
 const failDatabase: Step = ({ page }) => page.evaluate(() => devControls.setDatabaseMode('failure'));
-/** Makes the countdown ring throw while it renders. */
-const breakCountdownFormatting: Step = ({ page }) =>
-  page.evaluate(() => Reflect.deleteProperty(String.prototype, 'padStart'));
 const scrollToTop: Step = ({ page }) =>
   page
     .getByRole('heading')
     .first()
     .evaluate((heading) => heading.scrollIntoView({ block: 'end' }));
-const playFor =
-  (seconds: number): Step =>
+const playForDuration =
+  (durationMs: number): Step =>
   (app) =>
-    app.playFor(seconds);
+    app.playForDuration(durationMs);
 const pressButton =
   (name: string): Step =>
   (app) =>
@@ -62,7 +60,7 @@ const typeName =
   (app) =>
     app.getControl('textbox', 'Mix name').fill(name);
 
-const TIMED_SESSION = [selectRainAndBrown, playFor(17 * MINUTE + 48), scrollToTop];
+const TIMED_SESSION = [selectRainAndBrown, playForDuration(17 * MINUTE_MS + 48 * SECOND_MS), scrollToTop];
 const NAME_ENTRY = [selectRainAndBrown, openMixes, pressButton('Save current mix'), reserveKeyboardSpace];
 const MIX_OPTIONS = [selectBeachFire, openMixes, pressButton('Options for Soft downpour')];
 
@@ -77,16 +75,20 @@ export const SCENARIOS: Record<string, Step[]> = {
     scrollToTop,
   ],
   'sounds-timed': TIMED_SESSION,
-  'sounds-continuous': [(app) => app.toggleSounds('white', 'pink'), playFor(HOUR + 754), scrollToTop],
+  'sounds-continuous': [
+    (app) => app.toggleSounds('white', 'pink'),
+    playForDuration(HOUR_MS + 754 * SECOND_MS),
+    scrollToTop,
+  ],
   'sounds-fading': [
     openSettings,
     (app) => app.getControl('radio', '1 min').click(),
     (app) => app.openTab('sounds'),
     selectRainAndBrown,
-    playFor(HOUR + 20),
+    playForDuration(HOUR_MS + 20 * SECOND_MS),
     scrollToTop,
   ],
-  'sounds-all-seven': [selectAllSounds, playFor(MINUTE), scrollToTop],
+  'sounds-all-seven': [selectAllSounds, playForDuration(MINUTE_MS), scrollToTop],
   'sounds-load-failure': [
     ({ page }) => page.evaluate(() => devControls.failSoundLoad('wind')),
     selectBeachFire,
@@ -116,17 +118,17 @@ export const SCENARIOS: Record<string, Step[]> = {
   'summary-timer': [
     seedMonth,
     selectRainAndBrown,
-    playFor(18 * MINUTE),
+    playForDuration(18 * MINUTE_MS),
     (app) => app.selectTimer(60),
-    (app) => app.advanceTime(34 * MINUTE),
+    (app) => app.advanceTime(34 * MINUTE_MS),
     (app) => app.toggleSounds('brown'),
     scrollToTop,
-    (app) => app.advanceTime(27 * MINUTE),
+    (app) => app.advanceTime(27 * MINUTE_MS),
   ],
-  'summary-under-a-minute': [selectRainAndBrown, playFor(42), stopPlayback],
+  'summary-under-a-minute': [selectRainAndBrown, playForDuration(42 * SECOND_MS), stopPlayback],
   'summary-seven-sounds': [
     selectAllSounds,
-    playFor(10 * HOUR + 24 * MINUTE),
+    playForDuration(10 * HOUR_MS + 24 * MINUTE_MS),
     ({ page }) => page.evaluate(() => devControls.pressNotificationStop()),
   ],
   'summary-interrupted': [
@@ -161,5 +163,5 @@ export const SCENARIOS: Record<string, Step[]> = {
   'mixes-rename': [...MIX_OPTIONS, pressButton('Rename')],
   'mixes-delete': [...MIX_OPTIONS, pressButton('Delete')],
   'unknown-route': [(app) => app.openPath('/unknown')],
-  'unexpected-error': [selectRainAndBrown, breakCountdownFormatting, pressButton('Play')],
+  'unexpected-error': [({ page }) => page.evaluate(() => devControls.failRender())],
 };

@@ -3,7 +3,7 @@ import type { SoundId } from '@/domain/sound';
 // The subset of the Web Audio API that the mixer uses. react-native-audio-api, a browser and
 // node-web-audio-api each satisfy it.
 
-export interface AudioParamPort {
+interface AudioParamPort {
   setValueAtTime(value: number, time: number): unknown;
   linearRampToValueAtTime(value: number, time: number): unknown;
   setTargetAtTime(value: number, time: number, timeConstant: number): unknown;

@@ -1,9 +1,8 @@
-import { endSession, isBelowMinimumLength } from '@/domain/session';
 import { createTaskQueue } from '@/utils/taskQueue';
 
 import type { Database } from '../ports';
 import { migrateDatabase } from './migrateDatabase';
-import { deleteSession, selectOpenSessions, upsertSegments, upsertSession } from './sessionRows';
+import { recoverOpenSessions } from './recoverOpenSessions';
 
 /**
  * The connection to the listening log. Operations run one at a time, because expo-sqlite's
@@ -31,17 +30,4 @@ async function prepareDatabase(database: Database): Promise<void> {
   await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
   await migrateDatabase(database);
   await database.withTransactionAsync(() => recoverOpenSessions(database));
-}
-
-/** Ends each session that an earlier process left open, at its last heartbeat. */
-async function recoverOpenSessions(database: Database): Promise<void> {
-  for (const openSession of await selectOpenSessions(database)) {
-    const session = endSession(openSession, 'interrupted', openSession.lastHeartbeatAt);
-    if (isBelowMinimumLength(session)) {
-      await deleteSession(database, session.id);
-    } else {
-      await upsertSession(database, session, { isSummaryPending: false });
-      await upsertSegments(database, session, session.segments);
-    }
-  }
 }

@@ -4,7 +4,13 @@ import type { Session, SoundSegment } from '@/domain/session';
 import type { Database } from '../ports';
 import type { ServiceContext } from '../ServiceContext';
 import type { LogDatabase } from './LogDatabase';
-import { deleteAllSessions, deleteSession, upsertSegments, upsertSession } from './sessionRows';
+import {
+  deleteAllSessions,
+  deleteSession,
+  truncateWriteAheadLog,
+  upsertSegments,
+  upsertSession,
+} from './sessionRows';
 
 type Write = (database: Database) => Promise<void>;
 
@@ -40,12 +46,14 @@ export class SessionRecorder {
       await deleteAllSessions(database);
       for (const sessionId of pendingSessionIds) this.pendingWrites.delete(sessionId);
       this.publishCommit(pendingSessionIds);
+      await truncateWriteAheadLog(database);
     });
   }
 
   private recordChange(current: PlaybackState, previous: PlaybackState): void {
     const session = getSession(current);
-    if (session === getSession(previous)) return;
+    const wasReadFromLog = previous.status === 'idle';
+    if (session === getSession(previous) || wasReadFromLog) return;
     if (session) {
       this.scheduleSave(session, { isSummaryPending: current.status === 'stopped' });
     } else if (previous.status === 'stopped') {

@@ -88,11 +88,15 @@ export async function deleteSession(database: Database, sessionId: string): Prom
   await database.runAsync('DELETE FROM sessions WHERE id = ?', [sessionId]);
 }
 
-/** `secure_delete` zeroes the rows in the file, and the checkpoint removes their copies from the WAL. */
+/** `secure_delete` zeroes the rows in the file. */
 export async function deleteAllSessions(database: Database): Promise<void> {
   await database.withTransactionAsync(() =>
     database.execAsync('DELETE FROM sound_totals; DELETE FROM sound_segments; DELETE FROM sessions;'),
   );
+}
+
+/** Removes the copies of deleted rows that the write-ahead log still holds. */
+export async function truncateWriteAheadLog(database: Database): Promise<void> {
   await database.execAsync('PRAGMA wal_checkpoint(TRUNCATE);');
 }
 

@@ -41,6 +41,7 @@ export class MixController {
 
   private commitMix(mix: Mix): void {
     this.stores.selection.setState({ mix });
-    this.preferencesController.setPreference('lastMix', mix);
+    // A mix edited from the defaults must not replace a stored one that could not be read.
+    if (!this.preferencesController.hasReadError) this.preferencesController.setPreference('lastMix', mix);
   }
 }

@@ -9,6 +9,8 @@ import { readJsonEntries } from './readJsonEntries';
 const KEY_PREFIX = 'preferences/v1/';
 
 export class PreferencesController {
+  hasReadError = false;
+
   constructor(private readonly context: ServiceContext) {}
 
   async loadPreferences(): Promise<void> {
@@ -16,6 +18,7 @@ export class PreferencesController {
     try {
       stores.preferences.setState(v.parse(preferencesSchema, await readJsonEntries(storage, KEY_PREFIX)));
     } catch (error) {
+      this.hasReadError = true;
       errorReporter.reportError('preferencesReadFailed', error);
     }
   }

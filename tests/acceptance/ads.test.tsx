@@ -5,7 +5,7 @@ import { type AdMode, SLOW_AD_DELAY_MS } from '@/dev/FakeAdProvider';
 import { expectTotals } from '../support/historyScreen';
 import { recordAdCalls } from '../support/recordAdCalls';
 import { renderApp } from '../support/renderApp';
-import { MINUTE } from '../support/time';
+import { MINUTE_MS } from '../support/time';
 import { openTab, pressButton, toggleSwitch } from '../support/userActions';
 
 const queryAds = () => screen.queryAllByTestId(/^ad-/, { includeHiddenElements: true });
@@ -24,7 +24,7 @@ describe.each<[AdMode, number]>([
     for (const tab of ['Sounds', 'History', 'Settings', 'History', 'Sounds']) {
       await openTab(tab);
       await phone.advanceJavaScriptTimers(SLOW_AD_DELAY_MS);
-      await phone.advanceTime(2 * MINUTE);
+      await phone.advanceTime(2 * MINUTE_MS);
       expect(queryAds()).toHaveLength(0);
     }
 
@@ -36,7 +36,7 @@ describe.each<[AdMode, number]>([
     const phone = await renderApp(({ adProvider }) => (adProvider.mode = mode));
     await toggleSwitch('Rain');
     await pressButton('Play');
-    await phone.advanceTime(MINUTE);
+    await phone.advanceTime(MINUTE_MS);
     await pressButton('Stop');
     await phone.advanceJavaScriptTimers(SLOW_AD_DELAY_MS);
     expect(queryAds()).toHaveLength(0);
@@ -61,7 +61,7 @@ test('10. Offline: audio and records work, and the banner area is collapsed', as
   await toggleSwitch('Rain');
 
   await pressButton('Play');
-  await phone.advanceTime(MINUTE);
+  await phone.advanceTime(MINUTE_MS);
   expect(phone.getAudibleLevels()).toEqual({ rain: 0.7 });
   await pressButton('Stop');
   expectTotals('summary', ['1 min', '1 min', '1 min']);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { EMPTY_HISTORY_MESSAGE, expectTotals, getChartLabels } from '../support/historyScreen';
 import { renderApp } from '../support/renderApp';
-import { DAY, HOUR, MINUTE, SECOND } from '../support/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../support/time';
 import { openTab, pressButton, recordSession, toggleSwitch } from '../support/userActions';
 
 test('1. Empty start: History shows the empty message, zero totals and 7 zero days', async () => {
@@ -19,9 +19,9 @@ test('7. Per-sound time: 3 minutes of Waves with Wind in the last one', async ()
   const phone = await renderApp();
   await toggleSwitch('Waves');
   await pressButton('Play');
-  await phone.advanceTime(2 * MINUTE);
+  await phone.advanceTime(2 * MINUTE_MS);
   await toggleSwitch('Wind');
-  await phone.advanceTime(MINUTE);
+  await phone.advanceTime(MINUTE_MS);
 
   await pressButton('Stop');
 
@@ -31,11 +31,11 @@ test('7. Per-sound time: 3 minutes of Waves with Wind in the last one', async ()
 });
 
 test('9. Totals roll-up: 10 minutes on Monday and 20 on Tuesday', async () => {
-  const phone = await renderApp(({ clock }) => clock.shiftTime(-DAY));
+  const phone = await renderApp(({ clock }) => clock.shiftTime(-DAY_MS));
   await toggleSwitch('Rain');
-  await recordSession(phone, 10 * MINUTE);
-  await phone.advanceTime(DAY);
-  await recordSession(phone, 20 * MINUTE);
+  await recordSession(phone, 10 * MINUTE_MS);
+  await phone.advanceTime(DAY_MS);
+  await recordSession(phone, 20 * MINUTE_MS);
 
   await openTab('History');
 
@@ -55,10 +55,10 @@ test('11. Kill recovery: a session killed after 3 minutes is in History, marked 
   const phone = await renderApp();
   await toggleSwitch('Rain');
   await pressButton('Play');
-  await phone.advanceTime(3 * MINUTE + 10 * SECOND);
+  await phone.advanceTime(3 * MINUTE_MS + 10 * SECOND_MS);
 
   await phone.killApp();
-  phone.clock.shiftTime(HOUR);
+  phone.clock.shiftTime(HOUR_MS);
   await phone.launchApp();
   await openTab('History');
 
@@ -69,7 +69,7 @@ test('11. Kill recovery: a session killed after 3 minutes is in History, marked 
 test('12. Clear: confirming Clear history returns every total to 0 and shows the empty state', async () => {
   const phone = await renderApp();
   await toggleSwitch('Rain');
-  await recordSession(phone, 10 * MINUTE);
+  await recordSession(phone, 10 * MINUTE_MS);
   await openTab('History');
 
   await pressButton('Clear history');

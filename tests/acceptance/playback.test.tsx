@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
-import { MINUTE, SECOND } from '../support/time';
+import { MINUTE_MS, SECOND_MS } from '../support/time';
 import { dragSlider, pressButton, selectRadio, toggleSwitch } from '../support/userActions';
 
 test('2. Play guard: Play is disabled while no sound is on', async () => {
@@ -30,11 +30,11 @@ test('5. Timer fade: at 15:00 the volume ramps down over 4 seconds, then the sum
   await selectRadio('15 minutes');
   await pressButton('Play');
 
-  await phone.advanceTime(15 * MINUTE);
+  await phone.advanceTime(15 * MINUTE_MS);
   expect(phone.getAudibleLevels()).toEqual({ rain: 0.7 });
-  await phone.advanceTime(2 * SECOND);
+  await phone.advanceTime(2 * SECOND_MS);
   expect(phone.getAudibleLevels()).toEqual({ rain: 0.35 });
-  await phone.advanceTime(2 * SECOND);
+  await phone.advanceTime(2 * SECOND_MS);
 
   expect(phone.getAudibleLevels()).toEqual({});
   expect(screen.getByTestId('summary-session')).toHaveTextContent('15 min');
@@ -46,7 +46,7 @@ test('6. Background: sound continues while locked, lock-screen Stop ends it, and
   await pressButton('Play');
 
   await phone.setForeground(false);
-  await phone.advanceTime(2 * MINUTE);
+  await phone.advanceTime(2 * MINUTE_MS);
   expect(phone.getAudibleLevels()).toEqual({ rain: 0.7 });
 
   await phone.runAction(() => phone.notificationPlatform.pressStop());

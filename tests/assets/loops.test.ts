@@ -18,7 +18,7 @@ import {
 } from '@/scripts/loops/measurement/spectrum';
 import { getLoopPath } from '@/scripts/loops/paths';
 import { type Channels, copyChannels } from '@/scripts/loops/signal';
-import { decodeLoop } from '@/tests/support/decodeLoop';
+import { decodeLoop } from '@/scripts/loops/decodeLoop';
 
 const EXPECTED_LOOPS = [
   { soundId: 'white', durationSeconds: 61, channelCount: 1 },
@@ -80,22 +80,22 @@ describe.each(EXPECTED_LOOPS)('$soundId loop', ({ soundId, durationSeconds, chan
 
   test('has a sample step across the wrap within the 99.9th percentile', () => {
     for (const samples of loops[soundId]) {
-      const { atSeam, elsewhere } = measureSampleStep(samples);
+      const { atSeam, baseline } = measureSampleStep(samples);
 
-      expect(atSeam).toBeLessThanOrEqual(elsewhere);
+      expect(atSeam).toBeLessThanOrEqual(baseline);
     }
   });
 
   test('has a level step across the wrap within the 95th percentile', () => {
-    const { atSeam, elsewhere } = measureLevelStep(loops[soundId]);
+    const { atSeam, baseline } = measureLevelStep(loops[soundId]);
 
-    expect(atSeam).toBeLessThanOrEqual(elsewhere);
+    expect(atSeam).toBeLessThanOrEqual(baseline);
   });
 
   test('deviates from its median level no more at the wrap than elsewhere', () => {
-    const { atSeam, elsewhere } = measureLevelDeviation(loops[soundId]);
+    const { atSeam, baseline } = measureLevelDeviation(loops[soundId]);
 
-    expect(atSeam).toBeLessThanOrEqual(elsewhere);
+    expect(atSeam).toBeLessThanOrEqual(baseline);
   });
 
   test('has an autocorrelation of at most 0.25 at lags of 1 second or more', () => {

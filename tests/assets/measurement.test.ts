@@ -95,25 +95,25 @@ describe('seam measurements', () => {
   });
 
   test('measureSampleStep detects a sine that ends at its peak', () => {
-    const { atSeam, elsewhere } = measureSampleStep(createSine(100.25, 0.5, 1));
+    const { atSeam, baseline } = measureSampleStep(createSine(100.25, 0.5, 1));
 
-    expect(atSeam).toBeGreaterThan(elsewhere);
+    expect(atSeam).toBeGreaterThan(baseline);
   });
 
   test('measureLevelStep detects a loop that ends louder than it starts', () => {
     const samples = createWhiteNoise(4).map((sample, frame, { length }) => sample * (1 + frame / length));
 
-    const { atSeam, elsewhere } = measureLevelStep([samples]);
+    const { atSeam, baseline } = measureLevelStep([samples]);
 
-    expect(atSeam).toBeGreaterThan(elsewhere);
+    expect(atSeam).toBeGreaterThan(baseline);
   });
 
   test('measureLevelDeviation detects 24 ms of silence at each end', () => {
     const paddingFrameCount = toFrameCount(0.024);
     const samples = createWhiteNoise(4).fill(0, 0, paddingFrameCount).fill(0, -paddingFrameCount);
 
-    const { atSeam, elsewhere } = measureLevelDeviation([samples]);
+    const { atSeam, baseline } = measureLevelDeviation([samples]);
 
-    expect(atSeam).toBeGreaterThan(elsewhere);
+    expect(atSeam).toBeGreaterThan(baseline);
   });
 });

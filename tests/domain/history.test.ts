@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { computeCalendarTotals, getChartDayRanges, sumDays } from '@/domain/history';
 
-import { DAY, HOUR } from '../support/time';
+import { DAY_MS, HOUR_MS } from '../support/time';
 
 declare function setTimeZone(timeZone: string): void;
 
@@ -28,8 +28,8 @@ describe.each(CLOCK_CHANGES)('in %s', (timeZone, ...changeDates) => {
   const sessionRange = fc
     .record({
       changeDate: fc.constantFrom(...changeDates),
-      offsetMs: fc.noBias(fc.integer({ min: -6 * DAY, max: 6 * DAY })),
-      durationMs: fc.integer({ min: 0, max: 5 * DAY }),
+      offsetMs: fc.noBias(fc.integer({ min: -6 * DAY_MS, max: 6 * DAY_MS })),
+      durationMs: fc.integer({ min: 0, max: 5 * DAY_MS }),
     })
     .map(({ changeDate, offsetMs, durationMs }) => {
       const start = Date.parse(changeDate) + offsetMs;
@@ -89,7 +89,7 @@ test.each([
 ])('on %s, the week has only the part of a Sunday-night session that fell on Monday', (_weekday, now) => {
   const start = Date.parse('2027-01-03T23:00');
 
-  const { weekSeconds } = computeCalendarTotals([{ start, end: start + 3 * HOUR }], Date.parse(now));
+  const { weekSeconds } = computeCalendarTotals([{ start, end: start + 3 * HOUR_MS }], Date.parse(now));
 
   expect(weekSeconds).toBe(2 * 3600);
 });

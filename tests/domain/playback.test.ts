@@ -1,7 +1,7 @@
 import { IDLE_PLAYBACK, type PlaybackEvent, reducePlayback } from '@/domain/playback';
 import { createTimer, type TimerChoice } from '@/domain/timer';
 
-import { HOUR, MINUTE, SECOND } from '../support/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../support/time';
 
 const createTick = (now: number): PlaybackEvent => ({ type: 'ticked', now });
 const createStop = (now: number): PlaybackEvent => ({ type: 'stopRequested', reason: 'user', now });
@@ -23,28 +23,30 @@ function reduceSession(timerChoice: TimerChoice, events: PlaybackEvent[]) {
 }
 
 test.each([
-  [15 * MINUTE - 1, 'playing'],
-  [15 * MINUTE, 'fading'],
-  [15 * MINUTE + 3999, 'fading'],
-  [15 * MINUTE + 4000, 'stopped'],
+  [15 * MINUTE_MS - 1, 'playing'],
+  [15 * MINUTE_MS, 'fading'],
+  [15 * MINUTE_MS + 3999, 'fading'],
+  [15 * MINUTE_MS + 4000, 'stopped'],
 ])('a tick %i ms into a 15-minute timer gives the status %s', (now, expectedStatus) => {
   expect(reduceSession(15, [createTick(now)]).status).toBe(expectedStatus);
 });
 
 test('continuous play is still playing after 100 hours', () => {
-  expect(reduceSession('continuous', [createTick(100 * HOUR)]).status).toBe('playing');
+  expect(reduceSession('continuous', [createTick(100 * HOUR_MS)]).status).toBe('playing');
 });
 
 test('Stop closes the session and its segments at the time of the tap', () => {
-  expect(reduceSession(15, [createTick(MINUTE), createStop(MINUTE + 400)])).toMatchObject({
+  expect(reduceSession(15, [createTick(MINUTE_MS), createStop(MINUTE_MS + 400)])).toMatchObject({
     status: 'stopped',
-    session: { endedAt: MINUTE + 400, endReason: 'user', segments: [{ endedAt: MINUTE + 400 }] },
+    session: { endedAt: MINUTE_MS + 400, endReason: 'user', segments: [{ endedAt: MINUTE_MS + 400 }] },
   });
 });
 
 test('Stop during the fade keeps its own end reason', () => {
-  expect(reduceSession(15, [createTick(15 * MINUTE), createStop(15 * MINUTE + SECOND)])).toMatchObject({
-    session: { endReason: 'user', endedAt: 15 * MINUTE + SECOND },
+  expect(
+    reduceSession(15, [createTick(15 * MINUTE_MS), createStop(15 * MINUTE_MS + SECOND_MS)]),
+  ).toMatchObject({
+    session: { endReason: 'user', endedAt: 15 * MINUTE_MS + SECOND_MS },
   });
 });
 
@@ -56,27 +58,27 @@ test.each([
 });
 
 test('Stop long after the last tick ends the session at that tick, as interrupted', () => {
-  expect(reduceSession('continuous', [createTick(HOUR), createStop(8 * HOUR)])).toMatchObject({
-    session: { endReason: 'interrupted', endedAt: HOUR },
+  expect(reduceSession('continuous', [createTick(HOUR_MS), createStop(8 * HOUR_MS)])).toMatchObject({
+    session: { endReason: 'interrupted', endedAt: HOUR_MS },
   });
 });
 
 test('a second Stop does not change the ended session', () => {
-  const state = reduceSession(15, [createTick(MINUTE), createStop(MINUTE)]);
+  const state = reduceSession(15, [createTick(MINUTE_MS), createStop(MINUTE_MS)]);
 
-  expect(reducePlayback(state, createStop(2 * MINUTE))).toBe(state);
+  expect(reducePlayback(state, createStop(2 * MINUTE_MS))).toBe(state);
 });
 
 test('closing the summary returns to idle', () => {
-  const state = reduceSession(15, [createTick(MINUTE), createStop(MINUTE), { type: 'summaryClosed' }]);
+  const state = reduceSession(15, [createTick(MINUTE_MS), createStop(MINUTE_MS), { type: 'summaryClosed' }]);
 
   expect(state).toEqual({ status: 'idle' });
 });
 
 test('a clock that was set back does not end the session before its last heartbeat', () => {
   expect(
-    reduceSession('continuous', [createTick(10 * MINUTE), createTick(-HOUR), createStop(-HOUR)]),
+    reduceSession('continuous', [createTick(10 * MINUTE_MS), createTick(-HOUR_MS), createStop(-HOUR_MS)]),
   ).toMatchObject({
-    session: { endedAt: 10 * MINUTE },
+    session: { endedAt: 10 * MINUTE_MS },
   });
 });

@@ -30,16 +30,16 @@ function installOutputMeter() {
 /** Opens the preview. Every test also fails on a console error or a request beyond localhost. */
 export const test = baseTest.extend<{ app: PreviewPage }>({
   app: async ({ page, context, baseURL }, runTest) => {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
-    context.on('request', (request) => !request.url().startsWith(baseURL!) && problems.push(request.url()));
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    context.on('request', (request) => !request.url().startsWith(baseURL!) && errors.push(request.url()));
     await page.addInitScript(installOutputMeter);
     const app = new PreviewPage(page, createI18n().t);
     await app.openPath('/');
 
     await runTest(app);
 
-    expect(problems).toEqual([]);
+    expect(errors).toEqual([]);
   },
 });

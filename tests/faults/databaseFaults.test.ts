@@ -1,24 +1,24 @@
 import { expectConsistentLog } from '../support/expectConsistentLog';
 import { MemoryDatabase } from '../support/MemoryDatabase';
 import { createTestPhone, startTestPlayback, type TestPhone } from '../support/TestPhone';
-import { HOUR, MINUTE } from '../support/time';
+import { HOUR_MS, MINUTE_MS } from '../support/time';
 
 /** Covers every kind of write: migration, heartbeat, segments, end, recovery, discard and clear. */
 async function runEveryWrite(phone: TestPhone) {
   const steps = [
     () => phone.playSounds(['rain'], 15),
-    () => phone.advanceTime(HOUR),
+    () => phone.advanceTime(HOUR_MS),
     () => phone.closeSummary(),
     () => phone.services.sessionRecorder.clearHistory().catch(phone.logError),
     () => phone.playSounds(['rain']),
     () => phone.stopPlayback(),
     () => phone.playSounds(['rain', 'wind']),
-    () => phone.advanceTime(MINUTE),
+    () => phone.advanceTime(MINUTE_MS),
     () => phone.setSoundEnabled('wind', false),
-    () => phone.advanceTime(MINUTE),
+    () => phone.advanceTime(MINUTE_MS),
     () => phone.relaunchApp(),
     () => phone.playSounds(['rain']),
-    () => phone.advanceTime(MINUTE),
+    () => phone.advanceTime(MINUTE_MS),
     () => phone.stopPlayback(),
     () => phone.closeSummary(),
   ];
@@ -66,7 +66,7 @@ describe.each(['failure', 'unresponsive'] as const)('with the database mode %s',
     const phone = await startTestPlayback(['rain']);
 
     phone.databaseFaults.mode = mode;
-    await phone.advanceTime(HOUR);
+    await phone.advanceTime(HOUR_MS);
 
     expect(phone.getAudibleLevels()).toEqual({ rain: 0.7 });
   });
@@ -74,7 +74,7 @@ describe.each(['failure', 'unresponsive'] as const)('with the database mode %s',
   test('Stop and the next Play work', async () => {
     const phone = await startTestPlayback(['rain']);
     phone.databaseFaults.mode = mode;
-    await phone.advanceTime(MINUTE);
+    await phone.advanceTime(MINUTE_MS);
 
     await phone.stopPlayback();
     expect(phone.getAudibleLevels()).toEqual({});
@@ -89,8 +89,8 @@ test('repeated write failures in one session are reported once', async () => {
   const phone = await startTestPlayback(['rain']);
   phone.databaseFaults.mode = 'failure';
 
-  await phone.advanceTime(MINUTE);
-  await phone.advanceTime(MINUTE);
+  await phone.advanceTime(MINUTE_MS);
+  await phone.advanceTime(MINUTE_MS);
 
   expect(phone.getToast()).toEqual({ messageKey: 'recordSaveFailed' });
   expect(phone.logError).toHaveBeenCalledTimes(1);
@@ -99,7 +99,7 @@ test('repeated write failures in one session are reported once', async () => {
 test('a session that could not be saved is saved with the next one', async () => {
   const phone = await startTestPlayback(['rain'], 15);
   phone.databaseFaults.mode = 'failure';
-  await phone.advanceTime(HOUR);
+  await phone.advanceTime(HOUR_MS);
   await phone.closeSummary();
 
   phone.databaseFaults.mode = 'success';

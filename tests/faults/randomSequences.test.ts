@@ -1,16 +1,17 @@
 import * as fc from 'fast-check';
 
 import { SLOW_AD_DELAY_MS } from '@/dev/FakeAdProvider';
-import { isActive } from '@/domain/playback';
+import { isActive, isStartingOrActive } from '@/domain/playback';
 import { getPlayingSoundIds } from '@/domain/session';
-import { SOUND_IDS } from '@/domain/sound';
 import { TIMER_CHOICES } from '@/domain/timer';
 
 import { expectConsistentLog } from '../support/expectConsistentLog';
 import { flushPromises } from '../support/promises';
 import { recordAdCalls } from '../support/recordAdCalls';
 import { launchTestPhone, type TestPhone } from '../support/TestPhone';
-import { MINUTE, SECOND } from '../support/time';
+import { MINUTE_MS, SECOND_MS } from '../support/time';
+
+const TOGGLED_SOUND_IDS = ['rain', 'brown', 'wind'] as const;
 
 type Action = (phone: TestPhone) => unknown;
 
@@ -24,7 +25,7 @@ function createActions<Value>(
   );
 }
 
-/** No action waits for its own result, so it overlaps the next one unless that is `flush`. */
+/** Only `flush` and `kill` are awaited. The work of every other action overlaps the next one. */
 const ACTIONS: Record<string, Action> = {
   flush: flushPromises,
   play: ({ services }) => void services.playbackController.startPlayback(),
@@ -33,22 +34,22 @@ const ACTIONS: Record<string, Action> = {
   clearHistory: ({ services, logError }) => void services.sessionRecorder.clearHistory().catch(logError),
   pressNotificationStop: (phone) => void phone.notificationPlatform.pressStop(),
   interrupt: (phone) => phone.audioPlatform.emitInterruption(),
-  delayDecoding: (phone) => setTimeout(phone.blockDecoding(), SECOND),
+  delayDecoding: (phone) => setTimeout(phone.blockDecoding(), SECOND_MS),
   finishSlowLoads: () => jest.advanceTimersByTime(SLOW_AD_DELAY_MS),
   failWindLoad: (phone) => phone.audioPlatform.failingSoundIds.add('wind'),
   kill: (phone) => phone.relaunchApp(),
   ...createActions(
     'enable',
-    SOUND_IDS.slice(-3),
+    TOGGLED_SOUND_IDS,
     (phone, soundId) => void phone.setSoundEnabled(soundId, true),
   ),
   ...createActions(
     'disable',
-    SOUND_IDS.slice(-4),
+    TOGGLED_SOUND_IDS,
     (phone, soundId) => void phone.setSoundEnabled(soundId, false),
   ),
   ...createActions('selectTimer', TIMER_CHOICES, (phone, choice) => void phone.selectTimer(choice)),
-  ...createActions('advance', [300, 7 * SECOND, 45 * SECOND, 15 * MINUTE], ({ clock }, ms) =>
+  ...createActions('advance', [300, 7 * SECOND_MS, 45 * SECOND_MS, 15 * MINUTE_MS], ({ clock }, ms) =>
     clock.advanceTime(ms),
   ),
   ...createActions(
@@ -95,22 +96,35 @@ test('no ad is requested or shown from Play until the session ends', () =>
       expect(adCalls.filter(({ status }) => status !== 'idle' && status !== 'stopped')).toEqual([]);
   }));
 
-test('at most one interstitial is shown per session', () =>
-  checkSequences((phone) => {
+test('at most one interstitial is shown per session', async () => {
+  let interstitialCount = 0;
+
+  await checkSequences((phone) => {
     // Each session opens one audio context, so the context count identifies the last session.
     const sessionIndexes: number[] = [];
-    phone.adProvider.interstitialStore.subscribe(() => sessionIndexes.push(phone.audioContexts.length));
+    phone.adProvider.interstitialStore.subscribe(() => {
+      interstitialCount += 1;
+      sessionIndexes.push(phone.audioContexts.length);
+    });
     return () => expect(sessionIndexes).toEqual([...new Set(sessionIndexes)]);
-  }));
+  });
+
+  expect(interstitialCount).toBeGreaterThan(20);
+});
 
 test('the log has at most one open session, and every segment is inside its session', () =>
   checkSequences((phone) => () => expectConsistentLog(phone)));
 
-test('nothing is audible and no notification is shown outside a session', () =>
+test('nothing is audible outside a session', () =>
   checkSequences((phone) => () => {
     if (isActive(phone.services.stores.playback.getState())) return;
     expect(phone.getAudibleLevels()).toEqual({});
-    expect(phone.notificationPlatform.text).toBeNull();
+  }));
+
+test('the notification is shown exactly from Play until the session ends', () =>
+  checkSequences((phone) => () => {
+    const state = phone.services.stores.playback.getState();
+    expect(phone.notificationPlatform.text !== null).toBe(isStartingOrActive(state));
   }));
 
 test('while playing, the audible sounds are exactly those with an open segment', () =>
@@ -125,7 +139,7 @@ test('a kill before the next tick would lose at most 30 seconds', () =>
     const state = phone.services.stores.playback.getState();
     if (!isActive(state)) return;
     const storedSession = phone.listSessions().find(({ id }) => id === state.session.id)!;
-    expect(state.lastTickAt + SECOND - Date.parse(storedSession.last_heartbeat_at)).toBeLessThanOrEqual(
-      30 * SECOND,
+    expect(state.lastTickAt + SECOND_MS - Date.parse(storedSession.last_heartbeat_at)).toBeLessThanOrEqual(
+      30 * SECOND_MS,
     );
   }));

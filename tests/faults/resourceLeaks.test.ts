@@ -2,7 +2,7 @@ import { SOUND_IDS } from '@/domain/sound';
 import { createRandom } from '@/utils/random';
 
 import { launchTestPhone, startTestPlayback, type TestPhone } from '../support/TestPhone';
-import { HOUR } from '../support/time';
+import { HOUR_MS } from '../support/time';
 
 function countListeners({ clock, audioPlatform }: TestPhone) {
   return clock.tickListeners.size + audioPlatform.interruptionListeners.size;
@@ -42,7 +42,7 @@ test('a 72-hour session with 1,000 toggles holds a constant number of nodes and 
   for (let toggleCount = 0; toggleCount < 1000; toggleCount += 2) {
     for (const enabled of [true, false]) {
       await phone.setSoundEnabled('wind', enabled);
-      await phone.advanceTime((72 * HOUR) / 1000);
+      await phone.advanceTime((72 * HOUR_MS) / 1000);
     }
     expect(countResources()).toEqual(initialCounts);
   }

@@ -4,7 +4,7 @@ import { formatDay, formatTimeOfDay, formatTimeRange } from '@/i18n/formatDate';
 import { formatCountdown, formatDuration } from '@/i18n/formatDuration';
 import { formatMixTitle } from '@/i18n/formatPlayback';
 
-import { DAY, START_TIME } from '../support/time';
+import { DAY_MS, START_TIME } from '../support/time';
 
 function createLocale(language: string, uses24HourClock = false) {
   return { t: createI18n().getFixedT(language), language, uses24HourClock };
@@ -59,11 +59,11 @@ test.each([
   ['ko', 7, '2026년 12월 29일'],
   ['es', 1, 'lun.'],
 ])('in %s, %i days before Tuesday 2027-01-05 reads "%s"', (language, dayCount, expectedText) => {
-  expect(formatDay(createLocale(language), START_TIME - dayCount * DAY, START_TIME)).toBe(expectedText);
+  expect(formatDay(createLocale(language), START_TIME - dayCount * DAY_MS, START_TIME)).toBe(expectedText);
 });
 
 test('a time range of more than a day includes its dates', () => {
-  const range = { start: START_TIME, end: START_TIME + 3 * DAY };
+  const range = { start: START_TIME, end: START_TIME + 3 * DAY_MS };
 
   expect(formatTimeRange(createLocale('en'), range)).toBe('Jan 5, 10:00 AM – Jan 8, 10:00 AM');
 });

@@ -45,7 +45,6 @@ describe('permissions', () => {
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'android.permission.POST_NOTIFICATIONS',
-      'android.permission.VIBRATE',
     ]);
   });
 

@@ -89,6 +89,16 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
   });
 });
 
+test('a refusal of audio focus while the output opens is reported as an interruption', async () => {
+  AudioManager.observeAudioInterruptions.mockImplementationOnce(() =>
+    emitAudioEvent('interruption', { type: 'began' }),
+  );
+
+  await nativeAudio.openOutput(listeners);
+
+  expect(listeners.onInterruption).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   ['android', 'interruption', { type: 'began' }, 1],
   ['android', 'duck', {}, 0],

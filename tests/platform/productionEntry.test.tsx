@@ -3,7 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { MemoryDatabase } from '../support/MemoryDatabase';
 import { audioContexts, emitAudioEvent, emitLoopEnded } from '../support/native/audioApiMock';
 import { emitAppState, loadProductionEntry } from '../support/native/loadProductionEntry';
-import { MINUTE, START_TIME } from '../support/time';
+import { MINUTE_MS, START_TIME } from '../support/time';
 import { pressButton, toggleSwitch, waitForUpdates } from '../support/userActions';
 
 test('on iOS, the production entry plays, stops from the lock screen and shows the summary', async () => {
@@ -18,7 +18,7 @@ test('on iOS, the production entry plays, stops from the lock screen and shows t
 
   await act(async () => {
     emitAppState('background');
-    jest.setSystemTime(START_TIME + 2 * MINUTE);
+    jest.setSystemTime(START_TIME + 2 * MINUTE_MS);
     emitLoopEnded();
     await emitAudioEvent('playbackNotificationStop');
   });

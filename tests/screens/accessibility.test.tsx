@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { renderApp, type RenderedPhone, renderPlayingApp } from '../support/renderApp';
 import { reanimatedMock } from '../support/routerTesting';
-import { MINUTE } from '../support/time';
+import { MINUTE_MS } from '../support/time';
 import { openTab, pressButton, recordSession, selectRadio, toggleSwitch } from '../support/userActions';
 
 /** Returns every mounted view that responds to a press. */
@@ -50,15 +50,23 @@ test.each([
   expect(getSlider()).toHaveAccessibilityValue({ now: expectedVolume });
 });
 
-test('a toast is announced, and countdown ticks are not', async () => {
-  const phone = await renderPlayingApp(15);
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
-  phone.audioPlatform.failingSoundIds.add('wind');
+test('a toast is announced', async () => {
+  await renderApp(({ audioPlatform }) => audioPlatform.failingSoundIds.add('wind'));
 
   await toggleSwitch('Wind');
-  await phone.advanceTime(MINUTE);
 
-  expect(announce.mock.calls).toEqual([['Wind couldn’t be loaded. Try again.']]);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Wind couldn’t be loaded. Try again.',
+  );
+});
+
+test('countdown ticks are not announced', async () => {
+  const phone = await renderPlayingApp(15);
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await phone.advanceTime(MINUTE_MS);
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
 describe('the layout', () => {
@@ -85,7 +93,7 @@ describe('the layout', () => {
 
     await toggleSwitch('Rain');
     await selectRadio('30 minutes');
-    await recordSession(phone, 10 * MINUTE);
+    await recordSession(phone, 10 * MINUTE_MS);
     await openTab('History');
 
     expect(screen.getByRole('img', { name: 'Today, 10 minutes' })).toBeOnTheScreen();

@@ -2,22 +2,22 @@ import { screen } from '@testing-library/react-native';
 
 import { expectTotals } from '../support/historyScreen';
 import { renderApp, renderPlayingApp } from '../support/renderApp';
-import { DAY, MINUTE, SECOND } from '../support/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../support/time';
 import { openTab, pressBack, pressButton, recordSession, toggleSwitch } from '../support/userActions';
 
 /** Renders Sounds after one 10-minute session of Rain. */
 async function renderAfterSession() {
   const phone = await renderApp();
   await toggleSwitch('Rain');
-  await recordSession(phone, 10 * MINUTE);
+  await recordSession(phone, 10 * MINUTE_MS);
   return phone;
 }
 
 test('recent sessions are listed newest first, with their mix, length, start and end reason', async () => {
   const phone = await renderAfterSession();
-  await phone.advanceTime(DAY);
+  await phone.advanceTime(DAY_MS);
   await toggleSwitch('Brown');
-  await recordSession(phone, 42 * SECOND);
+  await recordSession(phone, 42 * SECOND_MS);
 
   await openTab('History');
 
@@ -30,9 +30,21 @@ test('an open session counts up to each new heartbeat', async () => {
   const phone = await renderPlayingApp();
   await openTab('History');
 
-  await phone.advanceTime(2 * MINUTE);
+  await phone.advanceTime(2 * MINUTE_MS);
 
   expectTotals('history', ['2 min', '2 min', '2 min']);
+});
+
+test('a stopped session whose final write failed is not listed as playing', async () => {
+  const phone = await renderPlayingApp();
+  await phone.advanceTime(MINUTE_MS);
+  jest.spyOn(phone.database, 'runAsync').mockRejectedValue(new Error('database or disk is full'));
+  await pressButton('Stop');
+  await pressButton('Done');
+
+  await openTab('History');
+
+  expect(screen.getByTestId('recent-session')).toHaveTextContent(/Interrupted/);
 });
 
 test('returning to the foreground on the next day resets Today', async () => {
@@ -40,7 +52,7 @@ test('returning to the foreground on the next day resets Today', async () => {
   await openTab('History');
   await phone.setForeground(false);
 
-  await phone.advanceTime(DAY);
+  await phone.advanceTime(DAY_MS);
   await phone.setForeground(true);
 
   expectTotals('history', ['0 min', '10 min', '10 min']);
@@ -117,6 +129,6 @@ test('a database that does not answer shows the loading state, then the error af
   await openTab('History');
   expect(screen.getByRole('progressbar', { name: 'Loading your history' })).toBeOnTheScreen();
 
-  await phone.advanceJavaScriptTimers(10 * SECOND);
+  await phone.advanceJavaScriptTimers(10 * SECOND_MS);
   expect(screen.getByText('Your history couldn’t be opened')).toBeOnTheScreen();
 });

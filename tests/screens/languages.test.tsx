@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getChartLabels } from '../support/historyScreen';
 import { renderApp } from '../support/renderApp';
-import { HOUR } from '../support/time';
+import { HOUR_MS } from '../support/time';
 import { openTab, pressButton } from '../support/userActions';
 
 function renderInLanguage(languageCode: string, uses24HourClock = false) {
@@ -36,7 +36,7 @@ describe.each([
   test("the summary's duration is translated after a relaunch", async () => {
     const phone = await renderInLanguage(language);
     await phone.playSounds(['rain'], 90);
-    await phone.advanceTime(2 * HOUR);
+    await phone.advanceTime(2 * HOUR_MS);
 
     await phone.relaunchApp();
 

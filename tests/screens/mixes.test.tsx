@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp, renderPlayingApp } from '../support/renderApp';
-import { HOUR, MINUTE } from '../support/time';
+import { HOUR_MS, MINUTE_MS } from '../support/time';
 import {
   dragSlider,
   pressBack,
@@ -55,10 +55,10 @@ describe('applying a mix', () => {
 
   test('that shares no sound with the playing one keeps the session and timer, with exact segments', async () => {
     const phone = await renderPlayingApp(15);
-    await phone.advanceTime(5 * MINUTE);
+    await phone.advanceTime(5 * MINUTE_MS);
 
     await applyMix('Nursery');
-    await phone.advanceTime(HOUR);
+    await phone.advanceTime(HOUR_MS);
 
     expect(phone.listSessions()).toMatchObject([{ end_reason: 'timer', total_seconds: 904 }]);
     expect(phone.listSegments()).toMatchObject([

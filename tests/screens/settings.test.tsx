@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, renderPlayingApp } from '../support/renderApp';
-import { MINUTE, SECOND } from '../support/time';
+import { MINUTE_MS, SECOND_MS } from '../support/time';
 import {
   dragSlider,
   openTab,
@@ -60,7 +60,7 @@ test('after a relaunch, a fade-out length of 1 min halves the level in 30 second
   await phone.relaunchApp();
 
   await phone.playSounds(['rain'], 15);
-  await phone.advanceTime(15 * MINUTE + 30 * SECOND);
+  await phone.advanceTime(15 * MINUTE_MS + 30 * SECOND_MS);
 
   expect(phone.getAudibleLevels()).toEqual({ rain: 0.35 });
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, renderPlayingApp } from '../support/renderApp';
-import { HOUR, MINUTE, SECOND } from '../support/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../support/time';
 import { dragSlider, openTab, pressButton, selectRadio, toggleSwitch } from '../support/userActions';
 
 const SOUND_NAMES = ['White', 'Pink', 'Brown', 'Rain', 'Campfire', 'Waves', 'Wind'];
@@ -28,7 +28,7 @@ describe('at first launch', () => {
   });
 });
 
-test('a relaunch restores the last mix and does not start it', async () => {
+test('a relaunch restores the last mix', async () => {
   const phone = await renderPlayingApp();
   await dragSlider('Rain volume', 35);
 
@@ -37,6 +37,13 @@ test('a relaunch restores the last mix and does not start it', async () => {
   expect(screen.getByRole('adjustable', { name: 'Rain volume', disabled: false })).toHaveAccessibilityValue({
     now: 35,
   });
+});
+
+test('a relaunch does not start playback', async () => {
+  const phone = await renderPlayingApp();
+
+  await phone.relaunchApp();
+
   expect(phone.getAudibleLevels()).toEqual({});
 });
 
@@ -52,7 +59,7 @@ test('the player says that it is starting until a sound is decoded', async () =>
 test('the ring counts a timer down', async () => {
   const phone = await renderPlayingApp(60);
 
-  await phone.advanceTime(17 * MINUTE + 50 * SECOND);
+  await phone.advanceTime(17 * MINUTE_MS + 50 * SECOND_MS);
 
   expect(screen.getByRole('timer', { name: '42:10 left' })).toBeOnTheScreen();
 });
@@ -60,41 +67,56 @@ test('the ring counts a timer down', async () => {
 test('the ring counts continuous play up, past 24 hours', async () => {
   const phone = await renderPlayingApp();
 
-  await phone.advanceTime(25 * HOUR + 5 * SECOND);
+  await phone.advanceTime(25 * HOUR_MS + 5 * SECOND_MS);
 
   expect(screen.getByRole('timer', { name: '25:00:05 played' })).toBeOnTheScreen();
 });
 
-test('the ring is not redrawn in the background, and is current again on foreground', async () => {
+test('the ring is not redrawn in the background', async () => {
   const phone = await renderPlayingApp(60);
   await phone.setForeground(false);
 
-  await phone.advanceTime(20 * MINUTE);
+  await phone.advanceTime(20 * MINUTE_MS);
+
   expect(screen.getByRole('timer', { name: '1:00:00 left' })).toBeOnTheScreen();
+});
+
+test('the ring is current again on foreground', async () => {
+  const phone = await renderPlayingApp(60);
+  await phone.setForeground(false);
+  await phone.advanceTime(20 * MINUTE_MS);
 
   await phone.setForeground(true);
+
   expect(screen.getByRole('timer', { name: '40:00 left' })).toBeOnTheScreen();
 });
 
 test('reopening the app after its screens were unmounted shows the live session', async () => {
   const phone = await renderPlayingApp(30);
   screen.unmount();
-  await phone.advanceTime(10 * MINUTE);
+  await phone.advanceTime(10 * MINUTE_MS);
 
   await phone.mountScreens();
 
   expect(screen.getByRole('timer', { name: '20:00 left' })).toBeOnTheScreen();
 });
 
-test('a toggle, a chip and Play each give a haptic, and the end of the timer gives none', async () => {
+test('a toggle, a chip and Play each give a haptic', async () => {
   const phone = await renderApp();
 
   await toggleSwitch('Rain');
   await selectRadio('15 minutes');
   await pressButton('Play');
-  await phone.advanceTime(HOUR);
 
   expect(phone.device.playHaptic).toHaveBeenCalledTimes(3);
+});
+
+test('the end of the timer gives no haptic', async () => {
+  const phone = await renderPlayingApp(15);
+
+  await phone.advanceTime(HOUR_MS);
+
+  expect(phone.device.playHaptic).not.toHaveBeenCalled();
 });
 
 describe('a sound that fails to load', () => {
@@ -113,7 +135,7 @@ describe('a sound that fails to load', () => {
     const phone = await renderApp(({ audioPlatform }) => audioPlatform.failingSoundIds.add('wind'));
     await toggleSwitch('Wind');
 
-    await phone.advanceJavaScriptTimers(6 * SECOND);
+    await phone.advanceJavaScriptTimers(6 * SECOND_MS);
 
     expect(screen.queryByRole('alert')).toBeNull();
   });

@@ -2,18 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { expectTotals } from '../support/historyScreen';
 import { type RenderedPhone, renderPlayingApp } from '../support/renderApp';
-import { HOUR, MINUTE, SECOND } from '../support/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../support/time';
 import { pressBack, pressButton, swipeSheetDown } from '../support/userActions';
 
 async function renderSummary() {
   const phone = await renderPlayingApp(15);
-  await phone.advanceTime(HOUR);
+  await phone.advanceTime(HOUR_MS);
   return phone;
 }
 
 test.each<[string, (phone: RenderedPhone) => Promise<void>]>([
   ['10:00 AM – 10:10 AM · Stopped', () => pressButton('Stop')],
-  ['10:00 AM – 10:15 AM · Timer finished', (phone) => phone.advanceTime(HOUR)],
+  ['10:00 AM – 10:15 AM · Timer finished', (phone) => phone.advanceTime(HOUR_MS)],
   [
     '10:00 AM – 10:10 AM · Stopped from notification',
     (phone) => phone.runAction(() => phone.notificationPlatform.pressStop()),
@@ -24,7 +24,7 @@ test.each<[string, (phone: RenderedPhone) => Promise<void>]>([
   ],
 ])('the summary shows "%s"', async (expectedText, endSession) => {
   const phone = await renderPlayingApp(15);
-  await phone.advanceTime(10 * MINUTE);
+  await phone.advanceTime(10 * MINUTE_MS);
 
   await endSession(phone);
 
@@ -36,7 +36,7 @@ test('the totals include this session and the earlier ones', async () => {
   await pressButton('Done');
 
   await pressButton('Play');
-  await phone.advanceTime(5 * MINUTE);
+  await phone.advanceTime(5 * MINUTE_MS);
   await pressButton('Stop');
 
   expectTotals('summary', ['20 min', '20 min', '20 min']);
@@ -75,7 +75,7 @@ test.each([
     const phone = await renderPlayingApp(15);
     for (const name of buttonNames) await pressButton(name);
 
-    await phone.advanceTime(HOUR);
+    await phone.advanceTime(HOUR_MS);
     expect(phone.getPathname()).toBe('/summary');
 
     await pressButton('Done');
@@ -85,7 +85,7 @@ test.each([
 
 test('a session under 5 seconds has no summary', async () => {
   const phone = await renderPlayingApp();
-  await phone.advanceTime(4 * SECOND);
+  await phone.advanceTime(4 * SECOND_MS);
 
   await pressButton('Stop');
 
@@ -95,7 +95,7 @@ test('a session under 5 seconds has no summary', async () => {
 test('a summary that was never seen appears after the process has ended overnight', async () => {
   const phone = await renderPlayingApp(30);
   await phone.setForeground(false);
-  await phone.advanceTime(8 * HOUR);
+  await phone.advanceTime(8 * HOUR_MS);
 
   await phone.relaunchApp();
 
@@ -115,7 +115,7 @@ describe('when the record cannot be saved', () => {
   async function renderUnsavedSummary() {
     const phone = await renderPlayingApp(15);
     phone.databaseFaults.mode = 'failure';
-    await phone.advanceTime(HOUR);
+    await phone.advanceTime(HOUR_MS);
     return phone;
   }
 

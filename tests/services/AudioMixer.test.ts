@@ -3,7 +3,7 @@ import { OfflineAudioContext } from 'node-web-audio-api';
 import { SAMPLE_RATE_HZ } from '@/domain/sound';
 import { AudioMixer, type MixerInput } from '@/services/audio/AudioMixer';
 
-import { decodeLoop } from '../support/decodeLoop';
+import { decodeLoop } from '@/scripts/loops/decodeLoop';
 import { measureBandPower } from '../support/measureBandPower';
 
 const OCTAVE_LOW_EDGES_HZ = [22, 44, 88, 177, 354, 707, 1414, 2828, 5657];
@@ -61,7 +61,8 @@ function getMaxDeviation(samples: Float32Array, getExpectedSample: (index: numbe
   );
 }
 
-const getMaxStep = (samples: Float32Array) => getMaxDeviation(samples, (index) => samples[index - 1] ?? 0);
+const getMaxStep = (samples: Float32Array) =>
+  getMaxDeviation(samples, (index) => samples[Math.max(index - 1, 0)]);
 const sliceSeconds = (samples: Float32Array, start: number, end: number) =>
   samples.slice(start * SAMPLE_RATE_HZ, end * SAMPLE_RATE_HZ);
 
@@ -136,7 +137,7 @@ test('turning a sound on, changing its volume and turning it off do not click', 
   ]);
 
   expect(getMaxStep(output)).toBeLessThan(MAX_SAMPLE_STEP);
-  expect(output.at(-1)).toBe(0);
+  expect([output[0], output.at(-1)]).toEqual([0, 0]);
 });
 
 describe('a 4-second fade that starts after 2 seconds', () => {
@@ -182,6 +183,7 @@ describe('a 4-second fade that starts after 2 seconds', () => {
     ]);
 
     expect(output[4 * SAMPLE_RATE_HZ + 1]).toBeCloseTo(0.5, 2);
+    expect(getMaxStep(sliceSeconds(output, 4, 7))).toBeLessThan(MAX_SAMPLE_STEP);
     expect(output.at(-1)).toBeCloseTo(1, 5);
   });
 });

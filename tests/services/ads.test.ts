@@ -1,8 +1,8 @@
 import { type AdMode, SLOW_AD_DELAY_MS } from '@/dev/FakeAdProvider';
 
 import { recordAdCalls } from '../support/recordAdCalls';
-import { startTestPlayback } from '../support/TestPhone';
-import { MINUTE, SECOND } from '../support/time';
+import { launchTestPhone, startTestPlayback } from '../support/TestPhone';
+import { MINUTE_MS, SECOND_MS } from '../support/time';
 
 async function startPlaybackWithAds(mode: AdMode, durationMs: number) {
   const phone = await startTestPlayback(['rain']);
@@ -13,7 +13,7 @@ async function startPlaybackWithAds(mode: AdMode, durationMs: number) {
 }
 
 test('a discarded session has no interstitial', async () => {
-  const { phone, listCalledMethods } = await startPlaybackWithAds('success', 4 * SECOND);
+  const { phone, listCalledMethods } = await startPlaybackWithAds('success', 4 * SECOND_MS);
 
   await phone.stopPlayback();
 
@@ -21,7 +21,7 @@ test('a discarded session has no interstitial', async () => {
 });
 
 test('the interstitial is not requested while the summary waits in the background', async () => {
-  const { phone, listCalledMethods } = await startPlaybackWithAds('success', MINUTE);
+  const { phone, listCalledMethods } = await startPlaybackWithAds('success', MINUTE_MS);
   await phone.setForeground(false);
 
   await phone.notificationPlatform.pressStop();
@@ -29,8 +29,31 @@ test('the interstitial is not requested while the summary waits in the backgroun
   expect(listCalledMethods()).toEqual([]);
 });
 
+test('after a Stop in the background, the interstitial follows the summary in the foreground', async () => {
+  const { phone, listCalledMethods } = await startPlaybackWithAds('success', MINUTE_MS);
+  await phone.setForeground(false);
+  await phone.notificationPlatform.pressStop();
+
+  await phone.setForeground(true);
+  await phone.closeSummary();
+
+  expect(listCalledMethods()).toEqual(['loadInterstitial', 'showInterstitial']);
+});
+
+test('a visible banner collapses when its refresh on foreground fails', async () => {
+  const phone = await launchTestPhone();
+  phone.adProvider.mode = 'success';
+  await phone.runAction(({ adScheduler }) => adScheduler.setSoundsScreenFocused(true));
+  await phone.setForeground(false);
+  jest.spyOn(phone.adProvider, 'showBanner').mockRejectedValue(new Error('Network request failed'));
+
+  await phone.setForeground(true);
+
+  expect(phone.services.stores.ads.getState().isBannerVisible).toBe(false);
+});
+
 test('an interstitial that loads after the summary has closed is dropped', async () => {
-  const { phone, listCalledMethods } = await startPlaybackWithAds('slow', MINUTE);
+  const { phone, listCalledMethods } = await startPlaybackWithAds('slow', MINUTE_MS);
   await phone.stopPlayback();
 
   await phone.closeSummary();
@@ -41,7 +64,7 @@ test('an interstitial that loads after the summary has closed is dropped', async
 });
 
 test('closing the summary twice shows one interstitial', async () => {
-  const { phone, listCalledMethods } = await startPlaybackWithAds('success', MINUTE);
+  const { phone, listCalledMethods } = await startPlaybackWithAds('success', MINUTE_MS);
   await phone.stopPlayback();
 
   await phone.closeSummary();

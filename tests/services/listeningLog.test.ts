@@ -1,5 +1,5 @@
 import { startTestPlayback } from '../support/TestPhone';
-import { HOUR, MINUTE, SECOND } from '../support/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../support/time';
 
 test('discards a session shorter than 5 seconds, with its segments', async () => {
   const phone = await startTestPlayback(['rain']);
@@ -17,7 +17,7 @@ test.each([
 ])('after %i seconds of play, the log counts %i', async (playedSeconds, expectedSeconds) => {
   const phone = await startTestPlayback(['rain']);
 
-  await phone.advanceTime(playedSeconds * SECOND);
+  await phone.advanceTime(playedSeconds * SECOND_MS);
 
   expect(await phone.services.readHistory()).toMatchObject({
     todaySeconds: expectedSeconds,
@@ -28,11 +28,11 @@ test.each([
 
 test('layered sounds each earn the full overlapping time, from most to least', async () => {
   const phone = await startTestPlayback(['wind', 'brown']);
-  await phone.advanceTime(MINUTE);
+  await phone.advanceTime(MINUTE_MS);
   await phone.setSoundEnabled('brown', false);
-  await phone.advanceTime(MINUTE);
+  await phone.advanceTime(MINUTE_MS);
   await phone.setSoundEnabled('brown', true);
-  await phone.advanceTime(MINUTE);
+  await phone.advanceTime(MINUTE_MS);
   await phone.stopPlayback();
 
   const { soundTotals } = await phone.services.readHistory();
@@ -45,7 +45,7 @@ test('layered sounds each earn the full overlapping time, from most to least', a
 
 test('a session that crosses midnight counts in both days', async () => {
   const phone = await startTestPlayback(['rain']);
-  await phone.advanceTime(15 * HOUR);
+  await phone.advanceTime(15 * HOUR_MS);
   await phone.stopPlayback();
 
   const { days } = await phone.services.readHistory();
@@ -59,7 +59,7 @@ describe('a 10-hour locked session with JavaScript timers frozen', () => {
     await phone.setForeground(false);
 
     for (let seconds = 30; seconds <= 10 * 3600; seconds += 30) {
-      await phone.advanceTime(30 * SECOND);
+      await phone.advanceTime(30 * SECOND_MS);
       expect(phone.listSessions()[0].total_seconds).toBe(seconds);
     }
   });
@@ -68,7 +68,7 @@ describe('a 10-hour locked session with JavaScript timers frozen', () => {
     const phone = await startTestPlayback(['rain', 'brown']);
     await phone.setForeground(false);
 
-    await phone.advanceTime(10 * HOUR + 7 * SECOND);
+    await phone.advanceTime(10 * HOUR_MS + 7 * SECOND_MS);
     await phone.notificationPlatform.pressStop();
 
     const times = { started_at: '2027-01-05T10:00:00.000Z', ended_at: '2027-01-05T20:00:07.000Z' };
@@ -80,7 +80,7 @@ describe('a 10-hour locked session with JavaScript timers frozen', () => {
 describe('the launch after a kill', () => {
   test('closes the session and its segments at the last heartbeat, with no summary', async () => {
     const phone = await startTestPlayback(['rain']);
-    await phone.advanceTime(100 * SECOND);
+    await phone.advanceTime(100 * SECOND_MS);
 
     await phone.relaunchApp();
 
@@ -92,7 +92,7 @@ describe('the launch after a kill', () => {
 
   test('discards a session whose last heartbeat is under 5 seconds', async () => {
     const phone = await startTestPlayback(['rain']);
-    await phone.advanceTime(20 * SECOND);
+    await phone.advanceTime(20 * SECOND_MS);
 
     await phone.relaunchApp();
 
@@ -103,12 +103,22 @@ describe('the launch after a kill', () => {
 describe('Clear history', () => {
   test('leaves no timestamp in the database file', async () => {
     const phone = await startTestPlayback(['rain'], 15);
-    await phone.advanceTime(HOUR);
+    await phone.advanceTime(HOUR_MS);
     await phone.closeSummary();
 
     await phone.services.sessionRecorder.clearHistory();
 
     expect(Buffer.from(phone.database.sqlite.export()).includes('2027-01-05')).toBe(false);
+  });
+
+  test('keeps the preferences', async () => {
+    const phone = await startTestPlayback(['rain']);
+    await phone.stopPlayback();
+    const storedItems = new Map(phone.storage.items);
+
+    await phone.services.sessionRecorder.clearHistory();
+
+    expect(phone.storage.items).toEqual(storedItems);
   });
 
   test('is refused during play', async () => {
@@ -120,7 +130,7 @@ describe('Clear history', () => {
   test('also removes a session that could not be saved yet', async () => {
     const phone = await startTestPlayback(['rain'], 15);
     phone.databaseFaults.mode = 'failure';
-    await phone.advanceTime(HOUR);
+    await phone.advanceTime(HOUR_MS);
     await phone.closeSummary();
     phone.databaseFaults.mode = 'success';
 

@@ -1,11 +1,21 @@
+import { createDeferred } from '../support/promises';
 import { launchTestPhone, startTestPlayback } from '../support/TestPhone';
-import { HOUR, MINUTE, SECOND } from '../support/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../support/time';
 
 describe('the notification text', () => {
+  test('appears at Play, before the first sound is decoded', async () => {
+    const phone = await launchTestPhone();
+    phone.blockDecoding();
+
+    await phone.playSounds(['rain']);
+
+    expect(phone.notificationPlatform.text).toBe('Starting…');
+  });
+
   test('names the mix and the time left', async () => {
     const phone = await startTestPlayback(['brown', 'rain'], 60);
 
-    await phone.advanceTime(17 * MINUTE + 50 * SECOND);
+    await phone.advanceTime(17 * MINUTE_MS + 50 * SECOND_MS);
 
     expect(phone.notificationPlatform.text).toBe('Playing: Rain + Brown · 42:10 left');
   });
@@ -30,29 +40,32 @@ describe('the notification text', () => {
   test('says when the sound is fading', async () => {
     const phone = await startTestPlayback(['rain'], 15);
 
-    await phone.advanceTime(15 * MINUTE);
+    await phone.advanceTime(15 * MINUTE_MS);
 
     expect(phone.notificationPlatform.text).toBe('Playing: Rain · Fading out');
   });
 
   test.each([
     [15, 6],
-    ['continuous', 0],
-  ] as const)('with the timer %s is updated %i times a minute', async (timerChoice, expectedCount) => {
-    const phone = await startTestPlayback(['rain'], timerChoice);
-    const showNotification = jest.spyOn(phone.notificationPlatform, 'showNotification');
+    ['continuous', 1],
+  ] as const)(
+    'with the timer %s is updated %i times in the first minute',
+    async (timerChoice, expectedCount) => {
+      const phone = await startTestPlayback(['rain'], timerChoice);
+      const showNotification = jest.spyOn(phone.notificationPlatform, 'showNotification');
 
-    for (let tickCount = 0; tickCount < 60; tickCount += 1) await phone.advanceTime(SECOND);
+      for (let tickCount = 0; tickCount < 60; tickCount += 1) await phone.advanceTime(SECOND_MS);
 
-    expect(showNotification).toHaveBeenCalledTimes(expectedCount);
-  });
+      expect(showNotification).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 });
 
 describe('the notification is removed', () => {
   test('when the timer ends', async () => {
     const phone = await startTestPlayback(['rain'], 15);
 
-    await phone.advanceTime(HOUR);
+    await phone.advanceTime(HOUR_MS);
 
     expect(phone.notificationPlatform.text).toBeNull();
   });
@@ -78,7 +91,7 @@ describe('the notification is removed', () => {
 
 test('Stop in the notification ends the session with that end reason', async () => {
   const phone = await startTestPlayback(['rain']);
-  await phone.advanceTime(MINUTE);
+  await phone.advanceTime(MINUTE_MS);
 
   await phone.notificationPlatform.pressStop();
 
@@ -102,6 +115,30 @@ describe('the permission prompt', () => {
     await phone.playSounds(['rain']);
 
     expect(phone.getAudibleLevels()).toEqual({ rain: 0.7 });
+  });
+
+  test('is followed, when granted, by the notification that the system had dropped', async () => {
+    const phone = await launchTestPhone();
+    const answer = createDeferred();
+    jest
+      .spyOn(phone.notificationPlatform, 'requestPermission')
+      .mockReturnValue(answer.promise.then(() => true));
+    await phone.playSounds(['rain']);
+    phone.notificationPlatform.text = null;
+
+    await phone.runAction(answer.resolve);
+
+    expect(phone.notificationPlatform.text).toBe('Playing: Rain · Continuous');
+  });
+
+  test('does not end the updates to the media control when it is denied', async () => {
+    const phone = await launchTestPhone();
+    phone.notificationPlatform.isPermissionGranted = false;
+    await phone.playSounds(['rain'], 15);
+
+    await phone.advanceTime(MINUTE_MS);
+
+    expect(phone.notificationPlatform.text).toBe('Playing: Rain · 14:00 left');
   });
 
   test('appears at the first Play and at no later one', async () => {

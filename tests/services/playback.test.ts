@@ -1,5 +1,5 @@
 import { launchTestPhone, startTestPlayback } from '../support/TestPhone';
-import { HOUR, MINUTE, SECOND } from '../support/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../support/time';
 
 describe('Play', () => {
   test('does nothing while no sound is on', async () => {
@@ -55,6 +55,17 @@ describe('Play', () => {
     expect(phone.getAudibleLevels()).toEqual({ rain: 0.7 });
   });
 
+  test('that the system interrupts before the first sound is reported as a failure to start', async () => {
+    const phone = await launchTestPhone();
+    phone.blockDecoding();
+    await phone.playSounds(['rain']);
+
+    await phone.runAction(() => phone.audioPlatform.emitInterruption());
+
+    expect(phone.getStatus()).toBe('idle');
+    expect(phone.getToast()).toEqual({ messageKey: 'audioStartFailed' });
+  });
+
   test('starts no session when no sound loads', async () => {
     const phone = await launchTestPhone();
     phone.audioPlatform.failingSoundIds.add('rain');
@@ -74,18 +85,39 @@ describe('during play', () => {
     const phone = await startTestPlayback(['rain', 'brown']);
 
     await phone.setSoundEnabled('brown', false);
-    await phone.advanceTime(SECOND);
+    await phone.advanceTime(SECOND_MS);
 
     expect(phone.audioContext.sources.flatMap(({ buffer }) => buffer?.soundId ?? [])).toEqual(['rain']);
+  });
+
+  test('a sound that was turned off is decoded again when it is turned on', async () => {
+    const phone = await startTestPlayback(['rain', 'brown']);
+    const decodeSound = jest.spyOn(phone, 'decodeSound');
+
+    await phone.setSoundEnabled('brown', false);
+    await phone.setSoundEnabled('brown', true);
+
+    expect(decodeSound.mock.calls).toEqual([['brown']]);
+  });
+
+  test('applying a mix whose only sound fails to load ends the session as interrupted', async () => {
+    const phone = await startTestPlayback(['rain']);
+    await phone.advanceTime(MINUTE_MS);
+    phone.audioPlatform.failingSoundIds.add('white');
+    const nursery = phone.services.stores.savedMixes.getState().mixes.find(({ id }) => id === 'nursery')!;
+
+    await phone.runAction(({ mixController }) => mixController.applySavedMix(nursery));
+
+    expect(phone.listSessions()).toMatchObject([{ end_reason: 'interrupted' }]);
   });
 
   test('a segment starts when its sound is audible, not when its switch is turned on', async () => {
     const phone = await startTestPlayback(['rain']);
     const unblockDecoding = phone.blockDecoding();
     await phone.setSoundEnabled('wind', true);
-    await phone.advanceTime(3 * SECOND);
+    await phone.advanceTime(3 * SECOND_MS);
     await unblockDecoding();
-    await phone.advanceTime(7 * SECOND);
+    await phone.advanceTime(7 * SECOND_MS);
 
     await phone.stopPlayback();
 
@@ -97,7 +129,7 @@ describe('during play', () => {
 
   test('turning off the last sound acts as Stop', async () => {
     const phone = await startTestPlayback(['rain']);
-    await phone.advanceTime(MINUTE);
+    await phone.advanceTime(MINUTE_MS);
 
     await phone.setSoundEnabled('rain', false);
 
@@ -106,7 +138,7 @@ describe('during play', () => {
 
   test('an interruption silences the sound and ends the session as interrupted', async () => {
     const phone = await startTestPlayback(['rain']);
-    await phone.advanceTime(MINUTE);
+    await phone.advanceTime(MINUTE_MS);
 
     await phone.runAction(() => phone.audioPlatform.emitInterruption());
 
@@ -127,10 +159,10 @@ describe('during play', () => {
 describe('when audio stops without an event', () => {
   test('the session ends at the last tick after 5 seconds in the foreground', async () => {
     const phone = await startTestPlayback(['rain']);
-    await phone.advanceTime(70 * SECOND);
+    await phone.advanceTime(70 * SECOND_MS);
 
-    phone.clock.shiftTime(5 * SECOND);
-    await phone.advanceJavaScriptTimers(5 * SECOND);
+    phone.clock.shiftTime(5 * SECOND_MS);
+    await phone.advanceJavaScriptTimers(5 * SECOND_MS);
 
     expect(phone.listSessions()).toMatchObject([{ end_reason: 'interrupted', total_seconds: 70 }]);
   });
@@ -138,11 +170,11 @@ describe('when audio stops without an event', () => {
   test('a timer that passed in the background does not count the silence', async () => {
     const phone = await startTestPlayback(['rain'], 30);
     await phone.setForeground(false);
-    await phone.advanceTime(10 * MINUTE);
+    await phone.advanceTime(10 * MINUTE_MS);
 
-    phone.clock.shiftTime(8 * HOUR);
+    phone.clock.shiftTime(8 * HOUR_MS);
     await phone.setForeground(true);
-    await phone.advanceJavaScriptTimers(5 * SECOND);
+    await phone.advanceJavaScriptTimers(5 * SECOND_MS);
 
     expect(phone.listSessions()).toMatchObject([{ end_reason: 'interrupted', total_seconds: 600 }]);
   });
@@ -152,8 +184,8 @@ test('regular ticks keep the session playing in the foreground', async () => {
   const phone = await startTestPlayback(['rain']);
 
   for (let tickCount = 0; tickCount < 20; tickCount += 1) {
-    await phone.advanceTime(SECOND);
-    await phone.advanceJavaScriptTimers(SECOND);
+    await phone.advanceTime(SECOND_MS);
+    await phone.advanceJavaScriptTimers(SECOND_MS);
   }
 
   expect(phone.getStatus()).toBe('playing');
@@ -163,7 +195,7 @@ test('no JavaScript timer is set in the background', async () => {
   const phone = await startTestPlayback(['rain'], 15);
 
   await phone.setForeground(false);
-  await phone.advanceTime(MINUTE);
+  await phone.advanceTime(MINUTE_MS);
 
   expect(jest.getTimerCount()).toBe(0);
 });

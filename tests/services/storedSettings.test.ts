@@ -60,21 +60,30 @@ describe('preferences', () => {
     expect(phone.getToast()).toEqual({ messageKey: 'preferencesReadFailed' });
   });
 
-  test('playing after a failed read does not overwrite the unread settings', async () => {
-    const phone = await launchWithItems({ 'preferences/v1/fadeSeconds': '300' }, { shouldFailReads: true });
+  test('playing after a failed read does not overwrite the unread last mix', async () => {
+    const storedMix = JSON.stringify([{ soundId: 'wind', enabled: true, volume: 5 }]);
+    const phone = await launchWithItems({ 'preferences/v1/lastMix': storedMix }, { shouldFailReads: true });
 
     await phone.playSounds(['rain']);
 
-    expect(phone.storage.items.get('preferences/v1/fadeSeconds')).toBe('300');
+    expect(phone.storage.items.get('preferences/v1/lastMix')).toBe(storedMix);
   });
 
-  test('a failed write is reported, and the change still applies', async () => {
+  test('a failed write is reported', async () => {
     const phone = await launchTestPhone();
     phone.storage.shouldFailWrites = true;
 
     await phone.playSounds(['rain']);
 
     expect(phone.getToast()).toEqual({ messageKey: 'preferenceSaveFailed' });
+  });
+
+  test('a change that could not be written still applies', async () => {
+    const phone = await launchTestPhone();
+    phone.storage.shouldFailWrites = true;
+
+    await phone.playSounds(['rain']);
+
     expect(phone.getAudibleLevels()).toEqual({ rain: 0.7 });
   });
 

@@ -9,7 +9,7 @@ const LEVEL_BLOCK_SECONDS = 0.25;
 
 export interface SeamComparison {
   atSeam: number;
-  elsewhere: number;
+  baseline: number;
 }
 
 function getPercentile(values: ArrayLike<number>, percent: number): number {
@@ -26,7 +26,7 @@ export function isZeroCrossing(samples: Float32Array, frame: number): boolean {
 /** Compares the sample step across the wrap with the 99.9th percentile of the other steps. */
 export function measureSampleStep(samples: Float32Array): SeamComparison {
   const steps = samples.subarray(1).map((sample, previousFrame) => abs(sample - samples[previousFrame]));
-  return { atSeam: abs(samples[0] - samples[samples.length - 1]), elsewhere: getPercentile(steps, 99.9) };
+  return { atSeam: abs(samples[0] - samples[samples.length - 1]), baseline: getPercentile(steps, 99.9) };
 }
 
 function measureBlockLevels(loop: Channels): number[] {
@@ -37,7 +37,7 @@ function measureBlockLevels(loop: Channels): number[] {
 export function measureLevelStep(loop: Channels): SeamComparison {
   const levels = measureBlockLevels(loop);
   const steps = levels.slice(1).map((level, previousIndex) => abs(level - levels[previousIndex]));
-  return { atSeam: abs(levels[0] - levels[levels.length - 1]), elsewhere: getPercentile(steps, 95) };
+  return { atSeam: abs(levels[0] - levels[levels.length - 1]), baseline: getPercentile(steps, 95) };
 }
 
 /** Compares the two blocks at the wrap with the other blocks, by largest deviation in dB from the median level. */
@@ -47,6 +47,6 @@ export function measureLevelDeviation(loop: Channels): SeamComparison {
   const deviations = levels.map((level) => abs(level - medianLevel));
   return {
     atSeam: Math.max(deviations[0], deviations[deviations.length - 1]),
-    elsewhere: Math.max(...deviations.slice(1, -1)),
+    baseline: Math.max(...deviations.slice(1, -1)),
   };
 }

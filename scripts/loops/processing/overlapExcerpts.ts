@@ -4,7 +4,7 @@ import { type Channels, toFrameCount } from '../signal';
 
 const MAX_ATTEMPT_COUNT = 1_000;
 
-export interface ExcerptOptions {
+interface ExcerptOptions {
   durationSeconds: number;
   /** Each excerpt lasts 2 * durationSeconds / excerptCount seconds. */
   excerptCount: number;
@@ -12,7 +12,7 @@ export interface ExcerptOptions {
 }
 
 /** Draws source offsets such that the overlapping halves of consecutive excerpts share no audio, which would echo. */
-function drawOffsets(
+function generateRandomOffsets(
   { excerptCount, seed }: ExcerptOptions,
   maxOffset: number,
   hopFrameCount: number,
@@ -40,7 +40,7 @@ export function overlapExcerpts(source: Channels, options: ExcerptOptions): Chan
     throw new RangeError(`excerptCount must divide ${frameCount} frames, received ${options.excerptCount}`);
   }
   const excerptFrameCount = 2 * hopFrameCount;
-  const offsets = drawOffsets(options, source[0].length - excerptFrameCount, hopFrameCount);
+  const offsets = generateRandomOffsets(options, source[0].length - excerptFrameCount, hopFrameCount);
 
   return source.map((samples) => {
     const loop = new Float32Array(frameCount);

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { OfflineAudioContext } from 'node-web-audio-api';
 
 import { SAMPLE_RATE_HZ, type SoundId } from '@/domain/sound';
-import { getLoopPath } from '@/scripts/loops/paths';
+import { getLoopPath } from './paths';
 
 /** Decodes the shipped file of `soundId` at 48 kHz. */
 export async function decodeLoop(soundId: SoundId): Promise<AudioBuffer> {

@@ -1,9 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { pressBack, pressButton } from '../support/userActions';
 
 afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  [['Mixes'], '/'],
+  [['Overall volume'], '/'],
+  [['Settings', 'Sound credits'], '/settings'],
+  [['Mixes', 'Options for Nursery', 'Delete'], '/mixes'],
+])('Back from the modal reached by %j returns to %s', async (buttonNames, expectedPathname) => {
+  const phone = await renderApp();
+  for (const name of buttonNames) await pressButton(name);
+
+  await pressBack();
+
+  expect(phone.getPathname()).toBe(expectedPathname);
+});
 
 test('an unknown route leads back to Sounds', async () => {
   await renderApp((phone) => (phone.initialUrl = '/unknown'));

@@ -12,25 +12,25 @@ import { Backdrop } from './ui/Backdrop';
 import { ContentColumn } from './ui/ContentColumn';
 
 interface Props {
-  problem: 'notFound' | 'unexpectedError';
+  errorType: 'notFound' | 'unexpectedError';
   onAction: () => void;
 }
 
-export function ProblemPage({ problem, onAction }: Props): ReactNode {
+export function ErrorPage({ errorType, onAction }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Backdrop>
       <SafeAreaView style={styles.safeArea}>
         <ScrollView contentContainerStyle={styles.content}>
           <ContentColumn>
-            <ScenePanel soundIds={problem === 'unexpectedError' ? ['rain'] : []}>
+            <ScenePanel soundIds={errorType === 'unexpectedError' ? ['rain'] : []}>
               <AppText variant="heading" role="heading" isCentered>
-                {t(`${problem}.title`)}
+                {t(`${errorType}.title`)}
               </AppText>
               <AppText variant="body" isCentered style={styles.message}>
-                {t(`${problem}.message`)}
+                {t(`${errorType}.message`)}
               </AppText>
-              <ActionButton label={t(`${problem}.action`)} onPress={onAction} />
+              <ActionButton label={t(`${errorType}.action`)} onPress={onAction} />
             </ScenePanel>
           </ContentColumn>
         </ScrollView>
