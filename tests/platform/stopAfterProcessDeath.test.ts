@@ -1,5 +1,6 @@
 import { notificationsMock, runNotificationTask } from '../support/native/expoMocks';
 import { loadProductionEntry } from '../support/native/loadProductionEntry';
+import { flushPromises } from '../support/promises';
 import { startTestPlayback } from '../support/TestPhone';
 import { HOUR_MS, SECOND_MS, START_TIME } from '../support/time';
 
@@ -12,6 +13,9 @@ describe('a Stop tapped 8 hours after the Android process died, with no React tr
     await phone.advanceTime(190 * SECOND_MS);
     await phone.killApp();
     jest.setSystemTime(START_TIME + 8 * HOUR_MS);
+    // Like a native call, each statement takes a turn of the event loop.
+    const execAsync = phone.database.execAsync.bind(phone.database);
+    phone.database.execAsync = (sql) => flushPromises().then(() => execAsync(sql));
 
     loadProductionEntry('android', phone.database);
     await runNotificationTask({ actionIdentifier: 'stop' });

@@ -1,3 +1,4 @@
+import { createDeferred } from '../support/promises';
 import { launchTestPhone, startTestPlayback } from '../support/TestPhone';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../support/time';
 
@@ -41,6 +42,19 @@ describe('Play', () => {
     await unblockDecoding();
 
     expect(phone.getStatus()).toBe('idle');
+    expect(phone.audioContext.isClosed).toBe(true);
+  });
+
+  test('followed by Stop while the output opens leaves nothing playing', async () => {
+    const phone = await launchTestPhone();
+    const opening = createDeferred();
+    const openOutput = phone.audioPlatform.openOutput.bind(phone.audioPlatform);
+    phone.audioPlatform.openOutput = (listeners) => opening.promise.then(() => openOutput(listeners));
+    await phone.playSounds(['rain']);
+
+    await phone.stopPlayback();
+    await phone.runAction(opening.resolve);
+
     expect(phone.audioContext.isClosed).toBe(true);
   });
 
