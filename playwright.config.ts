@@ -21,6 +21,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: 'tests/bench', testMatch: '*.spec.ts', workers: 1, timeout: 600_000 },
     { name: 'screenshots', testDir: 'scripts/screenshots', testMatch: 'captureScreenshots.ts' },
   ],
 });

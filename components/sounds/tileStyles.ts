@@ -3,9 +3,14 @@ import { StyleSheet } from 'react-native';
 import { radii, sizes } from '@/theme';
 
 export const tileStyles = StyleSheet.create({
-  tile: { flex: 1, borderRadius: radii.md, borderWidth: 1, overflow: 'hidden' },
+  tile: {
+    flex: 1,
+    justifyContent: 'space-around',
+    borderRadius: radii.md,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
   row: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
