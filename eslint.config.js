@@ -1,6 +1,6 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
-const { defineConfig } = require('eslint/config');
 
 /** A layer imports only the layers after it. */
 const LAYERS = ['./app', './components', './hooks', './services', './stores', './domain'];
@@ -22,7 +22,20 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', '**/expo-env.d.ts'] },
   expoConfig,
   prettierConfig,
-  { rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] } },
+  { settings: { 'import/internal-regex': '^@/' } },
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: ['tests/**'],

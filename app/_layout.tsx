@@ -6,8 +6,8 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { NoticeOverlay } from '@/components/notices/NoticeOverlay';
 import { ErrorPage } from '@/components/ErrorPage';
+import { NoticeOverlay } from '@/components/notices/NoticeOverlay';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useSummaryNavigation } from '@/hooks/useSummaryNavigation';
 import { colors, fontAssets } from '@/theme';

@@ -1,7 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { OfflineAudioContext } from 'node-web-audio-api';
+import { readFile } from 'node:fs/promises';
 
 import { SAMPLE_RATE_HZ, type SoundId } from '@/domain/sound';
+
 import { getLoopPath } from './paths';
 
 /** Decodes the shipped file of `soundId` at 48 kHz. */

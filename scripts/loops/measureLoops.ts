@@ -1,8 +1,8 @@
 import { statSync } from 'node:fs';
 
 import { SAMPLE_RATE_HZ, SOUND_IDS, type SoundId } from '@/domain/sound';
-import { decodeLoop } from './decodeLoop';
 
+import { decodeLoop } from './decodeLoop';
 import { measureLoudness } from './measurement/loudness';
 import { measureMixPeak } from './measurement/peak';
 import { measureRepetition } from './measurement/repetition';

@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 
 import { SOUND_IDS, type SoundId } from '@/domain/sound';
+import { decodeLoop } from '@/scripts/loops/decodeLoop';
 import { measureLoudness } from '@/scripts/loops/measurement/loudness';
 import { measureMixPeak } from '@/scripts/loops/measurement/peak';
 import { measureRepetition } from '@/scripts/loops/measurement/repetition';
@@ -18,7 +19,6 @@ import {
 } from '@/scripts/loops/measurement/spectrum';
 import { getLoopPath } from '@/scripts/loops/paths';
 import { type Channels, copyChannels } from '@/scripts/loops/signal';
-import { decodeLoop } from '@/scripts/loops/decodeLoop';
 
 const EXPECTED_LOOPS = [
   { soundId: 'white', durationSeconds: 61, channelCount: 1 },

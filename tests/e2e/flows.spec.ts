@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { HOUR_MS, MINUTE_MS } from '../support/time';
 import { test } from './fixtures';
+import { HOUR_MS, MINUTE_MS } from '../support/time';
 
 const AUDIBLE_LEVEL = 0.01;
 /** The RMS level of White at volume 70. */

@@ -1,9 +1,9 @@
 import { OfflineAudioContext } from 'node-web-audio-api';
 
 import { SAMPLE_RATE_HZ } from '@/domain/sound';
+import { decodeLoop } from '@/scripts/loops/decodeLoop';
 import { AudioMixer, type MixerInput } from '@/services/audio/AudioMixer';
 
-import { decodeLoop } from '@/scripts/loops/decodeLoop';
 import { measureBandPower } from '../support/measureBandPower';
 
 const OCTAVE_LOW_EDGES_HZ = [22, 44, 88, 177, 354, 707, 1414, 2828, 5657];
