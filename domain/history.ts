@@ -43,6 +43,10 @@ function getDayStart(now: number, dayOffset: number): number {
   return dayjs(now).add(dayOffset, 'day').startOf('day').valueOf();
 }
 
+export function getChartStart(now: number): number {
+  return getDayStart(now, 1 - CHART_DAY_COUNT);
+}
+
 /** Returns the 6 local days before the day of `now`, then that day. */
 export function getChartDayRanges(now: number): TimeRange[] {
   return Array.from({ length: CHART_DAY_COUNT }, (_, index) => {

@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as v from 'valibot';
 
-import { getEnabledSounds, type Mix, volumeSchema } from './mix';
+import { getEnabledSounds, type Mix, type SoundVolume, volumeSchema } from './mix';
 import { SOUND_IDS } from './sound';
 
 export const MAX_SAVED_MIX_COUNT = 100;
@@ -47,9 +47,8 @@ export function validateMixName(name: string, otherMixes: SavedMix[]): SavedMixE
   return otherMixes.some((other) => foldCase(other.name) === foldedName) ? 'nameDuplicate' : null;
 }
 
-/** Returns whether `mix` has exactly the sounds of `savedMix` enabled, at the same volumes. */
-function matchesMix(savedMix: SavedMix, mix: Mix): boolean {
-  const enabledSounds = getEnabledSounds(mix);
+/** Returns whether `savedMix` has exactly `enabledSounds`, at the same volumes. */
+function matchesSounds(savedMix: SavedMix, enabledSounds: SoundVolume[]): boolean {
   return (
     enabledSounds.length === savedMix.sounds.length &&
     enabledSounds.every(({ soundId, volume }) =>
@@ -64,6 +63,7 @@ export function findMatchingMix(
   mix: Mix,
   preferredId: string | null,
 ): SavedMix | undefined {
-  const matches = savedMixes.filter((savedMix) => matchesMix(savedMix, mix));
+  const enabledSounds = getEnabledSounds(mix);
+  const matches = savedMixes.filter((savedMix) => matchesSounds(savedMix, enabledSounds));
   return matches.find(({ id }) => id === preferredId) ?? matches[0];
 }

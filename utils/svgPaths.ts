@@ -5,7 +5,7 @@ interface Point {
   y: number;
 }
 
-interface Bounds extends Point {
+export interface Bounds extends Point {
   width: number;
   height: number;
 }

@@ -7,7 +7,7 @@ import type { SoundId } from '@/domain/sound';
 import { sceneColors } from '@/theme';
 
 import { Moon, Sea, Shore, Sky } from './Landscape';
-import { SCENE_BOTTOM, SCENE_OVERHANG, SceneContext } from './SceneLayer';
+import { IsAnimatedContext, SCENE_BOTTOM, SCENE_OVERHANG, SceneContext } from './SceneLayer';
 import { CampfireLayer, HazeLayer, RainLayer, WavesLayer, WindLayer } from './SoundLayers';
 
 interface Props {
@@ -24,35 +24,37 @@ interface Props {
 export function NightScene(props: Props): ReactNode {
   const { width, moonX, scale = 1, soundIds = [], isMoonVisible = true, isAnimated = false } = props;
   const geometry = useMemo(
-    () => ({ scale, width: width / scale, moonX: moonX / scale, isAnimated }),
-    [scale, width, moonX, isAnimated],
+    () => ({ scale, width: width / scale, moonX: moonX / scale }),
+    [scale, width, moonX],
   );
   const renderLayer = (soundId: SoundId, layer: ReactNode): ReactNode =>
     soundIds.includes(soundId) && <FadeTransition style={StyleSheet.absoluteFill}>{layer}</FadeTransition>;
 
   return (
     <SceneContext value={geometry}>
-      {/* Layers fade when a sound is toggled, but not when the whole scene appears or disappears. */}
-      <LayoutAnimationConfig skipEntering skipExiting>
-        <View aria-hidden style={[styles.scene, { bottom: -SCENE_OVERHANG * scale }]}>
-          <View style={[styles.upperSky, { marginBottom: (SCENE_BOTTOM - 1) * scale }]} />
-          <Sky />
-          {renderLayer('pink', <HazeLayer soundId="pink" />)}
-          {renderLayer('brown', <HazeLayer soundId="brown" />)}
-          {isMoonVisible && (
-            <FadeTransition style={StyleSheet.absoluteFill}>
-              <Moon />
-            </FadeTransition>
-          )}
-          <Sea />
-          {renderLayer('white', <HazeLayer soundId="white" />)}
-          {renderLayer('waves', <WavesLayer />)}
-          <Shore />
-          {renderLayer('campfire', <CampfireLayer />)}
-          {renderLayer('wind', <WindLayer />)}
-          {renderLayer('rain', <RainLayer />)}
-        </View>
-      </LayoutAnimationConfig>
+      <IsAnimatedContext value={isAnimated}>
+        {/* Layers fade when a sound is toggled, but not when the whole scene appears or disappears. */}
+        <LayoutAnimationConfig skipEntering skipExiting>
+          <View aria-hidden style={[styles.scene, { bottom: -SCENE_OVERHANG * scale }]}>
+            <View style={[styles.upperSky, { marginBottom: (SCENE_BOTTOM - 1) * scale }]} />
+            <Sky />
+            {renderLayer('pink', <HazeLayer soundId="pink" />)}
+            {renderLayer('brown', <HazeLayer soundId="brown" />)}
+            {isMoonVisible && (
+              <FadeTransition style={StyleSheet.absoluteFill}>
+                <Moon />
+              </FadeTransition>
+            )}
+            <Sea />
+            {renderLayer('white', <HazeLayer soundId="white" />)}
+            {renderLayer('waves', <WavesLayer />)}
+            <Shore />
+            {renderLayer('campfire', <CampfireLayer />)}
+            {renderLayer('wind', <WindLayer />)}
+            {renderLayer('rain', <RainLayer />)}
+          </View>
+        </LayoutAnimationConfig>
+      </IsAnimatedContext>
     </SceneContext>
   );
 }

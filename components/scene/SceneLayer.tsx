@@ -9,6 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
+import type { Bounds } from '@/utils/svgPaths';
+
 // Scene coordinates: the sky starts at y = 0, the horizon is at 161, and the sea fades out from 200 to 260.
 export const SCENE_BOTTOM = 260;
 /** The part that fades out extends this far below the scene's parent view. */
@@ -19,10 +21,11 @@ interface SceneGeometry {
   scale: number;
   width: number;
   moonX: number;
-  isAnimated: boolean;
 }
 
-export const SceneContext = createContext<SceneGeometry>({ scale: 1, width: 0, moonX: 0, isAnimated: false });
+export const SceneContext = createContext<SceneGeometry>({ scale: 1, width: 0, moonX: 0 });
+/** Separate from the geometry, so that starting or stopping the motion does not rebuild the drawings. */
+export const IsAnimatedContext = createContext(false);
 
 interface Motion {
   /** `repeat` jumps back at the end of each period; `oscillate` eases there and back. */
@@ -36,14 +39,15 @@ interface Motion {
 }
 
 interface Props {
-  bounds: { x: number; y: number; width: number; height: number };
+  bounds: Bounds;
   motion?: Motion;
   children: ReactNode;
 }
 
 /** A static SVG drawing in scene coordinates. Only its view's transform and opacity animate, on the UI thread. */
 export function SceneLayer({ bounds: { x, y, width, height }, motion, children }: Props): ReactNode {
-  const { scale, isAnimated } = use(SceneContext);
+  const { scale } = use(SceneContext);
+  const isAnimated = use(IsAnimatedContext);
   const {
     type,
     periodMs,

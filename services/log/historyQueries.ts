@@ -1,7 +1,7 @@
 import {
   type CalendarTotals,
   computeCalendarTotals,
-  getChartDayRanges,
+  getChartStart,
   type ListeningHistory,
   type RecentSession,
 } from '@/domain/history';
@@ -32,10 +32,9 @@ export async function selectHistory(database: Database, now: number): Promise<Li
 }
 
 export async function selectCalendarTotals(database: Database, now: number): Promise<CalendarTotals> {
-  const [firstDay] = getChartDayRanges(now);
   const rows = await database.getAllAsync<{ started_at: string; last_heartbeat_at: string }>(
     'SELECT started_at, last_heartbeat_at FROM sessions WHERE last_heartbeat_at > ?',
-    [formatTimestamp(firstDay.start)],
+    [formatTimestamp(getChartStart(now))],
   );
   const sessionRanges = rows.map((row) => ({
     start: Date.parse(row.started_at),
