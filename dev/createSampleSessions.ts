@@ -2,12 +2,13 @@ import dayjs from 'dayjs';
 
 import { createSession, type EndReason, endSession, type Session, updateSegments } from '@/domain/session';
 import type { SoundId } from '@/domain/sound';
+import { TIMER_CHOICES } from '@/domain/timer';
 import { createRandom } from '@/utils/random';
 
 const SEED = 35;
 const START_HOURS = [22, 14, 1];
 const SESSION_PROBABILITY = 0.8;
-const TIMER_MINUTES = [15, 30, 60, 90];
+const TIMER_MINUTES = TIMER_CHOICES.filter((choice) => choice !== 'continuous');
 const END_REASONS: EndReason[] = ['timer', 'timer', 'timer', 'user', 'user', 'notification', 'interrupted'];
 const SOUND_SETS: SoundId[][] = [
   ['rain', 'brown'],

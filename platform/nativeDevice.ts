@@ -17,7 +17,7 @@ export const nativeDevice: Device = {
     AppState.addEventListener('change', (state) => listener(state !== 'background'));
   },
   playHaptic() {
-    // On Android, impactAsync runs the vibration motor for 50 ms, which is a buzz and not a tick.
+    // On Android, impactAsync runs the vibration motor for 50 ms, which is too long for touch feedback.
     if (Platform.OS === 'android')
       void Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key);
     else void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);

@@ -13,6 +13,8 @@ export const fontFamilies = {
 
 /** Text follows the system's size setting up to this factor. */
 export const MAX_FONT_SCALE = 2;
+/** The limit for headings and for the pinned player. */
+export const REDUCED_MAX_FONT_SCALE = 1.5;
 
 const { medium, bold, extraBold } = fontFamilies;
 

@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 import type { EndReason } from '@/domain/session';
 import { colors, fontFamilies } from '@/theme';
 
-/** An inline span: render it inside `AppText`. A null `endReason` means that the session is open. */
+/** An inline span: render it inside `AppText`. A null `endReason` means that the session is playing. */
 export function EndReasonText({ endReason }: { endReason: EndReason | null }): ReactNode {
   const { t } = useTranslation();
   if (endReason === null) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { useResponsiveLayout } from '@/hooks/useResponsiveLayout';
-import { colors, spacing } from '@/theme';
+import { colors, REDUCED_MAX_FONT_SCALE, spacing } from '@/theme';
 
 import { PlayStopButton } from './PlayStopButton';
 
@@ -22,10 +22,10 @@ export function PlayerPill({ title, caption, accessory }: Props): ReactNode {
   return (
     <Panel style={[styles.pill, !isStacked && styles.row]}>
       <View style={isStacked ? styles.stackedText : styles.inlineText}>
-        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           {title}
         </AppText>
-        <AppText variant="caption" maxFontSizeMultiplier={1.5} style={styles.caption}>
+        <AppText variant="caption" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE} style={styles.caption}>
           {caption}
         </AppText>
       </View>

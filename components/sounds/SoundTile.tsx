@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -20,7 +20,7 @@ import { tileStyles } from './tileStyles';
 /** Fits "100" at font scale 1, so the slider keeps its length while the number changes. */
 const VALUE_WIDTH = 25;
 
-export const SoundTile = memo(function SoundTile({ soundId }: { soundId: SoundId }): ReactNode {
+export function SoundTile({ soundId }: { soundId: SoundId }): ReactNode {
   const { t } = useTranslation();
   const { mixController } = useServices();
   const { fontScale } = useWindowDimensions();
@@ -72,4 +72,4 @@ export const SoundTile = memo(function SoundTile({ soundId }: { soundId: SoundId
       </View>
     </View>
   );
-});
+}

@@ -8,6 +8,7 @@ import { spacing } from '@/theme';
 import { MixesTile } from './MixesTile';
 import { SoundTile } from './SoundTile';
 
+/** These elements never change, so a render of the grid does not re-render them. */
 const TILES = [
   ...SOUND_IDS.map((soundId) => <SoundTile key={soundId} soundId={soundId} />),
   <MixesTile key="mixes" />,

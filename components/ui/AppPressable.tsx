@@ -12,7 +12,7 @@ interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: it requires a role and a name, and has a 48 dp target and a pressed state. */
+/** A Pressable that requires a role and a name, and has a 48 dp target and a pressed state. */
 export function AppPressable({ label, onPress, hasHaptic, style, ...pressableProps }: Props): ReactNode {
   const { device } = useServices();
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { colors, MAX_FONT_SCALE, textVariants } from '@/theme';
+import { colors, MAX_FONT_SCALE, REDUCED_MAX_FONT_SCALE, textVariants } from '@/theme';
 
 type Variant = keyof typeof textVariants;
 
@@ -20,7 +20,7 @@ export function AppText({ variant, color, isCentered, style, ...textProps }: Pro
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.5 : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? REDUCED_MAX_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         textVariants[variant],
         { color: color ?? defaultColor },

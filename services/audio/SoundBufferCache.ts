@@ -29,14 +29,14 @@ export class SoundBufferCache {
     for (const soundId of this.buffers.keys()) {
       if (!this.isRequired(soundId)) this.buffers.delete(soundId);
     }
-    for (const soundId of addedSoundIds) void this.enqueueTask(() => this.loadIfRequired(soundId));
+    for (const soundId of addedSoundIds) void this.enqueueTask(() => this.loadRequiredBuffer(soundId));
   }
 
   private isRequired(soundId: SoundId): boolean {
     return this.requiredSoundIds.includes(soundId);
   }
 
-  private async loadIfRequired(soundId: SoundId): Promise<void> {
+  private async loadRequiredBuffer(soundId: SoundId): Promise<void> {
     if (!this.isRequired(soundId) || this.buffers.has(soundId)) return;
     try {
       const buffer = await this.audioPlatform.loadSoundBuffer(soundId);

@@ -11,7 +11,7 @@ interface ExcerptOptions {
   seed: number;
 }
 
-/** Draws source offsets such that the overlapping halves of consecutive excerpts share no audio, which would echo. */
+/** Returns source offsets such that the overlapping halves of consecutive excerpts share no audio, which would echo. */
 function generateRandomOffsets(
   { excerptCount, seed }: ExcerptOptions,
   maxOffset: number,
